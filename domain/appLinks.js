@@ -1,0 +1,14 @@
+export const APP_BASE = '/app';
+
+/** Addresses inside the app that mail and QR codes point to. `origin` is the server's PUBLIC_URL. */
+export const appLinks = (origin) => {
+  const app = origin + APP_BASE;
+  return {
+    home: () => `${app}/`,
+    leak: (id) => `${app}/leaks/${id}`,
+    repairReport: (id) => `${app}/leaks/${id}/repair-report`,
+    report: (buildingId, areaId) => `${app}/report?building=${buildingId}${areaId ? `&area=${areaId}` : ''}`,
+    signIn: (token) => `${app}/sign-in-link?token=${token}`,
+    invite: (code) => `${app}/join?code=${code}`,
+  };
+};

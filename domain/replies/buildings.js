@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { count, id, maybeId, maybeText, text } from './fields.js';
+
+export const companyReply = z.object({
+  id,
+  org_id: id,
+  name: text,
+  contact_phone: maybeText,
+  dispatch_email: maybeText,
+});
+
+export const roofAreaReply = z.object({
+  id,
+  building_id: id,
+  label: text,
+  roof_system: maybeText,
+  install_year: count.nullable(),
+  warranty_holder: maybeText,
+  warranty_ends_on: z.iso.date().nullable(),
+});
+
+export const siteReply = z.object({
+  id,
+  org_id: id,
+  name: text,
+  address_line: text,
+  notes: maybeText,
+  contractor_company_id: maybeId,
+  contractor_name: maybeText,
+  contractor_phone: maybeText,
+  owner_user_id: id,
+  access_notes: maybeText,
+  access_hours: maybeText,
+  site_contact_name: maybeText,
+  site_contact_phone: maybeText,
+});
+
+export const buildingReply = siteReply.extend({ roof_areas: z.array(roofAreaReply) });
+
+export const buildingDetailReply = buildingReply.extend({
+  unfinished_leaks: count.describe('How many leaks a change of contractor would move'),
+});
+
+export const placardReply = z.object({
+  roof_area_id: maybeId,
+  roof_area_label: maybeText,
+  url: text,
+  qr: text.describe('The QR code of `url`, as an SVG data URL'),
+});

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+
+export const id = z.guid();
+export const time = z.iso.datetime();
+export const text = z.string();
+export const flag = z.boolean();
+export const count = z.int();
+
+export const maybeId = id.nullable();
+export const maybeTime = time.nullable();
+export const maybeText = text.nullable();
+
+export const listOf = (item) => z.object({ items: z.array(item), next_cursor: maybeText });

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { ROLES } from '../labels.js';
+import { LIMITS } from '../limits.js';
+import { choice, email, flag, id, line, optional, setOf } from './fields.js';
+
+const access = {
+  role: choice(ROLES, 'Choose a role'),
+  building_ids: setOf(id(), LIMITS.buildingsPerPerson).optional(),
+  contractor_company_id: optional(id()),
+};
+
+export const CONTRACTOR_NEEDS_COMPANY = 'A contractor needs a company';
+
+export const inviteSchema = z
+  .object({ email, ...access })
+  .refine((invite) => invite.role !== 'contractor' || Boolean(invite.contractor_company_id), {
+    path: ['contractor_company_id'],
+    error: CONTRACTOR_NEEDS_COMPANY,
+  });
+
+export const redeemSchema = z.object({ code: line(LIMITS.name, 'Enter the code').toUpperCase() });
+
+export const personSchema = z.object({ active: flag(), ...access }).partial();

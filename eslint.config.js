@@ -1,0 +1,48 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+/** Imports run one way: the files in `folder` may not import from the folders in `above`. */
+const layer = (folder, above, packages = []) => ({
+  files: [`${folder}/**`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: packages,
+        patterns: [{ regex: `^(\\.\\./)+(${above.join('|')})/`, message: 'See docs/architecture.md.' }],
+      },
+    ],
+  },
+});
+
+const SCREENS = ['navigation', 'pages', 'components'];
+
+export default defineConfig([
+  globalIgnores(['dist', 'data', 'test-results', 'playwright-report', 'mobile/{.expo,android,ios,dist}']),
+  js.configs.recommended,
+  { ignores: ['mobile/**', 'domain/**'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/**/*.js'], extends: [expo] },
+  {
+    files: ['mobile/test/**', 'mobile/*.config.js'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  { files: ['test/browser/**', 'bench/app/**'], languageOptions: { globals: globals.browser } },
+  { rules: { eqeqeq: 'error', 'no-var': 'error', 'prefer-const': 'error' } },
+  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+
+  layer('domain', ['server', 'mobile']),
+  layer('server/controllers', ['data'], ['kysely']),
+  layer('server/services', ['controllers'], ['kysely']),
+  layer('server/data', ['controllers', 'services']),
+
+  layer('mobile/pages', ['navigation', 'context', 'database', 'api', 'device'], ['react-redux']),
+  layer('mobile/components', ['navigation', 'pages', 'context', 'database', 'api'], ['react-redux']),
+  layer('mobile/hooks', SCREENS),
+  layer('mobile/context', [...SCREENS, 'hooks']),
+  layer('mobile/database', [...SCREENS, 'hooks', 'context']),
+  layer('mobile/api', [...SCREENS, 'hooks', 'context', 'database']),
+  layer('mobile/device', [...SCREENS, 'hooks', 'context', 'database', 'api']),
+  layer('mobile/utils', [...SCREENS, 'hooks', 'context', 'database', 'api', 'device']),
+]);
