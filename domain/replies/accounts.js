@@ -17,6 +17,7 @@ const user = z.object({
 export const meReply = user.extend({
   push_token: maybeText,
   has_password: flag,
+  needs_current_password: flag.describe('False without a password, and for a while after signing in by link'),
   organization_name: maybeText,
   contractor_company_name: maybeText,
 });

@@ -1,0 +1,30 @@
+// Runs the API tests, or the test files given as arguments, on a throw-away PostgreSQL cluster.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { startPostgresCluster } from '../test/support/postgres.js';
+
+const folder = join(import.meta.dirname, '../test/api');
+const apiTests = readdirSync(folder)
+  .filter((name) => name.endsWith('.test.js'))
+  .map((name) => join(folder, name));
+const chosen = process.argv.slice(2);
+
+const cluster = await startPostgresCluster();
+try {
+  const tests = spawn(
+    process.execPath,
+    ['--test', '--test-reporter=spec', ...(chosen.length > 0 ? chosen : apiTests)],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, TEST_DATABASE_URL: cluster.url },
+    },
+  );
+  // Passed on, so that this process lives to remove the cluster.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => tests.kill(signal));
+  const [code] = await once(tests, 'exit');
+  process.exitCode = code ?? 1;
+} finally {
+  await cluster.close();
+}

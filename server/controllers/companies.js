@@ -1,0 +1,33 @@
+import { companyReply } from '../../domain/replies/buildings.js';
+import { listOf } from '../../domain/replies/fields.js';
+import { companySchema } from '../../domain/schemas/buildings.js';
+import { idParamsSchema, pageSchema } from '../../domain/schemas/queries.js';
+import { createCompany, getCompanies, updateCompany } from '../services/companies.js';
+import { adminsOnly } from './http/guards.js';
+import { route } from './http/route.js';
+
+export async function companyRoutes(app) {
+  const { context } = app;
+
+  app.get(
+    '/contractor-companies',
+    route('Companies by name', { query: pageSchema, reply: listOf(companyReply) }, adminsOnly),
+    ({ caller, query }) => getCompanies(context, caller, query),
+  );
+
+  app.post(
+    '/contractor-companies',
+    route('Add a company', { body: companySchema, reply: companyReply, status: 201 }, adminsOnly),
+    ({ caller, body }) => createCompany(context, caller, body),
+  );
+
+  app.patch(
+    '/contractor-companies/:id',
+    route(
+      'Edit a company',
+      { params: idParamsSchema, body: companySchema.partial(), reply: companyReply },
+      adminsOnly,
+    ),
+    ({ caller, params, body }) => updateCompany(context, caller, params.id, body),
+  );
+}

@@ -1,0 +1,86 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import compileSerializer from 'fast-json-stringify';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { LIMITS } from '../../../domain/limits.js';
+import { MINUTE_MS } from '../../../domain/time.js';
+import { parseBodies } from './bodies.js';
+import { answerBrokenRequest, sendError, sendNotFound } from './errors.js';
+import { describeApi } from './openApi.js';
+
+const FINISH_REQUESTS_MS = 10_000;
+
+// A query string can hold a sign-in token, and a database error's other fields can hold a row.
+const LOG_SERIALIZERS = {
+  req: ({ method, url, ip }) => ({ method, path: url.split(/[?#]/)[0], ip }),
+  err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
+};
+
+function securityHeaders({ publicUrl }) {
+  const secure = Boolean(publicUrl?.startsWith('https:'));
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+    // Over plain HTTP, browsers ignore these with a warning.
+    strictTransportSecurity: secure && { includeSubDomains: false },
+    crossOriginOpenerPolicy: secure,
+    originAgentCluster: secure,
+  };
+}
+
+/** Writes only the fields that the reply's schema lists, without parsing. */
+const serializerCompiler = ({ schema }) =>
+  compileSerializer(z.toJSONSchema(schema, { target: 'openapi-3.0' }));
+
+/** Node closes only the connections that are idle when it is asked, not those that become so afterwards. */
+function closeConnectionsOnceIdle(server) {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50).unref();
+  const deadline = setTimeout(() => server.closeAllConnections(), FINISH_REQUESTS_MS).unref();
+  server.once('close', () => {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  });
+}
+
+/** Fastify with all that applies to every route. */
+export async function createApp(settings) {
+  const app = Fastify({
+    logger: { level: settings.logLevel, serializers: LOG_SERIALIZERS },
+    trustProxy: settings.trustProxy ?? false,
+    bodyLimit: LIMITS.bodyBytes,
+    // Time to receive a request: enough for the largest photo on a poor link.
+    requestTimeout: 10 * MINUTE_MS,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+    clientErrorHandler: answerBrokenRequest,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+  parseBodies(app);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  app.addHook('preClose', async () => closeConnectionsOnceIdle(app.server));
+
+  await app.register(helmet, securityHeaders(settings));
+  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'], threshold: 4096 });
+  await app.register(rateLimit, { global: false });
+  await describeApi(app);
+  return app;
+}

@@ -1,0 +1,37 @@
+import { meReply, organizationReply, signedInReply } from '../../domain/replies/accounts.js';
+import { organizationSchema, passwordChangeSchema, profileSchema } from '../../domain/schemas/accounts.js';
+import { changePassword } from '../services/accounts.js';
+import { createOrganization } from '../services/organizations.js';
+import { profileOf, updateProfile } from '../services/profile.js';
+import { limited } from './http/rateLimits.js';
+import { route } from './http/route.js';
+
+export async function meRoutes(app) {
+  const { context } = app;
+
+  app.get('/me', route('The signed-in user', { reply: meReply }), ({ caller }) => profileOf(context, caller));
+
+  app.patch('/me', route('Edit the profile', { body: profileSchema, reply: meReply }), ({ caller, body }) =>
+    updateProfile(context, caller, body),
+  );
+
+  app.post(
+    '/me/password',
+    route(
+      'Set the password, which ends earlier sign-ins',
+      { body: passwordChangeSchema, reply: signedInReply },
+      limited(app, 'password'),
+    ),
+    ({ caller, body }) => changePassword(context, caller, body),
+  );
+
+  app.post(
+    '/organizations',
+    route('Create an organization and become its admin', {
+      body: organizationSchema,
+      reply: organizationReply,
+      status: 201,
+    }),
+    ({ caller, body }) => createOrganization(context, caller, body),
+  );
+}

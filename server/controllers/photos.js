@@ -1,0 +1,75 @@
+import multipart from '@fastify/multipart';
+import * as z from 'zod';
+import { LIMITS } from '../../domain/limits.js';
+import { photoReply } from '../../domain/replies/leaks.js';
+import { photoFieldsSchema } from '../../domain/schemas/leaks.js';
+import { idParamsSchema, photoSizeSchema } from '../../domain/schemas/queries.js';
+import { Refusal } from '../refusals.js';
+import { addPhoto, readPhoto } from '../services/photos.js';
+import { route } from './http/route.js';
+
+const BINARY = { type: 'string', format: 'binary' };
+const uploadSchema = photoFieldsSchema.extend({ file: z.custom(Boolean, 'Add a photo').meta(BINARY) });
+const jpegReply = {
+  description: 'The photo',
+  content: { 'image/jpeg': { schema: z.string().meta(BINARY) } },
+};
+
+/** Only a form that arrived whole and is malformed is the sender's fault: a full disk or a cut line is retried. */
+function uploadFailure(error, request) {
+  if (error.syscall || error.statusCode === 413) return error;
+  if (request.raw.readableAborted) return new Refusal(408, 'timeout', 'The upload was cut off');
+  return new Refusal(400, 'bad_request', 'The upload is not a well-formed multipart form');
+}
+
+export async function photoRoutes(app) {
+  const { context } = app;
+  await app.register(multipart, {
+    limits: { files: 1, fileSize: LIMITS.photoBytes, fields: 10, fieldSize: LIMITS.line },
+  });
+
+  // The file goes to disk as it arrives, so that many slow uploads hold no memory.
+  async function receiveForm(request) {
+    if (!request.isMultipart())
+      throw new Refusal(415, 'unsupported_type', 'Send the photo as multipart/form-data');
+    const { files, values } = await request
+      .saveRequestFiles({ tmpdir: context.photoFiles.uploadFolder })
+      .catch((error) => {
+        throw uploadFailure(error, request);
+      });
+    const fields = Object.entries(values).map(([name, part]) => [name, part.value]);
+    request.body = { ...Object.fromEntries(fields), file: files[0] };
+  }
+
+  app.post(
+    '/leaks/:id/photos',
+    route(
+      'Add a photo',
+      {
+        params: idParamsSchema,
+        consumes: ['multipart/form-data'],
+        body: uploadSchema,
+        reply: photoReply,
+        status: 201,
+      },
+      { preValidation: receiveForm },
+    ),
+    ({ caller, params, body }) => addPhoto(context, caller, params.id, body),
+  );
+
+  app.get(
+    '/photos/:id',
+    route('A photo or its thumbnail', { params: idParamsSchema, query: photoSizeSchema, reply: jpegReply }),
+    async ({ caller, params, query }, reply) => {
+      const { bytes, stream } = await readPhoto(context, caller, params.id, query.size);
+      return reply
+        .type('image/jpeg')
+        .headers({
+          'content-length': bytes,
+          'cache-control': 'private, max-age=86400',
+          vary: 'Authorization',
+        })
+        .send(stream);
+    },
+  );
+}

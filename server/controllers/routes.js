@@ -1,0 +1,34 @@
+import { authRoutes } from './auth.js';
+import { buildingRoutes } from './buildings.js';
+import { companyRoutes } from './companies.js';
+import { requireSignIn } from './http/guards.js';
+import { inviteRoutes } from './invites.js';
+import { leakRoutes } from './leaks.js';
+import { meRoutes } from './me.js';
+import { notificationRoutes } from './notifications.js';
+import { peopleRoutes } from './people.js';
+import { photoRoutes } from './photos.js';
+import { statusRoutes } from './status.js';
+import { webAppRoutes } from './webApp.js';
+
+const OPEN = [statusRoutes, authRoutes, webAppRoutes];
+const SIGNED_IN = [
+  meRoutes,
+  companyRoutes,
+  buildingRoutes,
+  inviteRoutes,
+  peopleRoutes,
+  leakRoutes,
+  photoRoutes,
+  notificationRoutes,
+];
+
+export async function addRoutes(app, context) {
+  app.decorate('context', context);
+  OPEN.forEach((routes) => app.register(routes));
+  app.register(async (signedIn) => {
+    requireSignIn(signedIn);
+    SIGNED_IN.forEach((routes) => signedIn.register(routes));
+  });
+  await app.ready();
+}

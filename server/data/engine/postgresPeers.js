@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+
+const CHANNEL = 'roof_leak';
+const RECONNECT_MS = 500;
+// A payload holds 8,000 bytes, and a topic takes 37.
+const TOPICS_PER_PAYLOAD = 200;
+
+/** Carries signals between the server processes that share a database. */
+export function joinPeers(config, { signals, log }) {
+  const ownId = randomUUID();
+  const leaving = new AbortController();
+
+  async function listenUntilLost() {
+    const client = new pg.Client(config);
+    client.on('error', (error) => log.warn({ err: error }, 'Lost the link to other server processes'));
+    client.on('notification', ({ payload }) => {
+      const [senderId, ...topics] = payload.split(' ');
+      if (senderId !== ownId) signals.wake(topics);
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+      // Signals sent while nobody listened are gone, so everyone looks for themselves.
+      signals.wakeAll();
+      await once(client, 'end', { signal: leaving.signal });
+    } finally {
+      await client.end();
+    }
+  }
+
+  async function keepListening() {
+    while (!leaving.signal.aborted) {
+      await listenUntilLost().catch((error) => log.debug({ err: error }, 'Not listening to other processes'));
+      if (!leaving.signal.aborted) await sleep(RECONNECT_MS);
+    }
+  }
+
+  const listening = keepListening();
+
+  return {
+    /** PostgreSQL delivers these when `tx` commits. */
+    async tell(tx, topics) {
+      for (let start = 0; start < topics.length; start += TOPICS_PER_PAYLOAD) {
+        const payload = [ownId, ...topics.slice(start, start + TOPICS_PER_PAYLOAD)].join(' ');
+        await tx.query({ text: 'select pg_notify($1, $2)', values: [CHANNEL, payload] });
+      }
+    },
+    leave() {
+      leaving.abort();
+      return listening;
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { join } from 'node:path';
+import { createWriter } from './engine/groupCommit.js';
+import { openPostgres } from './engine/postgres.js';
+import { createSignals } from './engine/signals.js';
+import { openSqlite } from './engine/sqlite.js';
+
+export const sqliteFileIn = (dataDir) => join(dataDir, 'roof-leak.db');
+
+/**
+ * Opens and migrates the database. Queries take one of three connections: `read` for those that an index answers,
+ * `scan` for those that may run long, or the `tx` that `write(orgId, job)` hands to its job.
+ */
+export async function openStore({ databaseUrl, dataDir }, log) {
+  const signals = createSignals();
+  const engine = databaseUrl
+    ? await openPostgres(databaseUrl, { signals, log })
+    : await openSqlite(sqliteFileIn(dataDir));
+  const writer = createWriter(engine, signals);
+  return {
+    read: engine.read,
+    scan: engine.scan,
+    write: writer.write,
+    signals,
+    async close() {
+      await writer.finish();
+      await engine.close();
+    },
+  };
+}
+
+export const ping = (db) => db.query({ text: 'select 1 from organizations limit 1' });

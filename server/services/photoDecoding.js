@@ -1,0 +1,44 @@
+import { readFile } from 'node:fs/promises';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { LIMITS } from '../../domain/limits.js';
+import { fieldRefusal, invalid } from '../refusals.js';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+const THUMB_EDGE = 320;
+
+// Every photo is decoded once, so a cache would only hold memory.
+sharp.cache(false);
+const decoding = pLimit(2);
+
+function refuseUnreadable() {
+  throw invalid({ file: 'Not a whole JPEG, PNG or WebP photo' });
+}
+
+const jpegWithin = (image, edge) =>
+  image
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg()
+    .toBuffer({ resolveWithObject: true });
+
+async function decode(file) {
+  const image = sharp(await readFile(file), { failOn: 'error', autoOrient: true, limitInputPixels: false });
+  const { format, width, height } = await image.metadata().catch(refuseUnreadable);
+  if (!FORMATS.includes(format)) refuseUnreadable();
+  if (width * height > LIMITS.photoPixels) {
+    throw fieldRefusal(
+      413,
+      'too_large',
+      'file',
+      `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`,
+    );
+  }
+  const full = await jpegWithin(image.flatten({ background: 'white' }), LIMITS.photoEdge).catch(
+    refuseUnreadable,
+  );
+  const thumb = await jpegWithin(sharp(full.data), THUMB_EDGE);
+  return { full: full.data, thumb: thumb.data, width: full.info.width, height: full.info.height };
+}
+
+/** An upload as an upright JPEG without metadata, and its thumbnail. Only decoding proves that a file is whole. */
+export const decodePhoto = (file) => decoding(decode, file);

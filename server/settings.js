@@ -1,0 +1,79 @@
+import { isIP } from 'node:net';
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+const YEAR_SECONDS = 365 * 24 * 60 * 60;
+const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug'];
+
+const number = (rule, fits) => z.coerce.number(rule).refine(fits, rule);
+
+const whole = (min, max) =>
+  number(`must be a whole number from ${min} to ${max}`, (n) => Number.isInteger(n) && n >= min && n <= max);
+
+const url = (example, protocols, fits = () => true) =>
+  z
+    .string()
+    .refine(
+      (value) => URL.canParse(value) && protocols.includes(new URL(value).protocol) && fits(new URL(value)),
+      `must be an address such as ${example}`,
+    );
+
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PROXY_RANGES)]);
+
+const environment = z.object({
+  HOST: z
+    .string()
+    .refine(
+      (host) => isIP(host) || z.hostname().safeParse(host).success,
+      'must be a host name or an IP address',
+    )
+    .default('127.0.0.1'),
+  PORT: whole(0, 65535).default(3000),
+  PUBLIC_URL: url(
+    'https://leaks.example.com, with no path',
+    ['http:', 'https:'],
+    (u) => u.href === `${u.origin}/`,
+  )
+    .transform((value) => new URL(value).origin)
+    .optional(),
+  DATA_DIR: z
+    .string()
+    .default('./data')
+    .transform((folder) => resolve(folder)),
+  DATABASE_URL: url('postgres://user:password@host/database', ['postgres:', 'postgresql:']).optional(),
+  SMTP_URL: url('smtps://user:password@host', ['smtp:', 'smtps:'], (u) => Boolean(u.hostname)).optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^([^\s@<>]+@[^\s@<>]+|[^<>\r\n]*<[^\s@<>]+@[^\s@<>]+>)$/,
+      'must be a sender such as leaks@example.com',
+    )
+    .optional(),
+  ACCESS_TOKEN_SECONDS: whole(1, YEAR_SECONDS).default(900),
+  REMINDER_SECONDS: whole(1, YEAR_SECONDS).default(14400),
+  REALERT_SECONDS: whole(1, YEAR_SECONDS).default(900),
+  RATE_LIMIT_FACTOR: number('must be a number above 0', (factor) => factor > 0).default(1),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine(
+      (entries) => entries.every((entry) => proxy.safeParse(entry).success),
+      `must list the proxies' IP addresses or ranges, or one of ${PROXY_RANGES.join(', ')}`,
+    )
+    .optional(),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
+});
+
+const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+
+/** The settings in `env`, in camel case. A blank one counts as not set. The error never repeats a value. */
+export function readSettings(env) {
+  const given = Object.keys(environment.shape).map((name) => [
+    name,
+    env[name]?.toString().trim() || undefined,
+  ]);
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}`).join('\n'));
+  return Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value]));
+}

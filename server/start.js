@@ -1,0 +1,72 @@
+import { isIPv6 } from 'node:net';
+import jwt from '@fastify/jwt';
+import { createApp } from './controllers/http/app.js';
+import { addRoutes } from './controllers/routes.js';
+import { loadSecret } from './data/files.js';
+import { openPhotoFiles } from './data/photoFiles.js';
+import { openStore } from './data/store.js';
+import { createCredentials } from './services/credentials.js';
+import { startJobs } from './services/jobs.js';
+import { createMailer } from './services/mail/mailer.js';
+
+const LOOPBACK_OF_WILDCARD = { '0.0.0.0': '127.0.0.1', '::': '::1' };
+
+function urlOf(listeningHost, port) {
+  const host = LOOPBACK_OF_WILDCARD[listeningHost] ?? listeningHost;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+const blame = (setting) => (cause) => {
+  throw new Error(`check ${setting}: ${cause.message || cause.code}`, { cause });
+};
+
+/**
+ * Migrates the database, listens, and starts the scheduled jobs.
+ * `credentials` replaces the object that services/credentials.js makes.
+ */
+export async function startServer(settings, { credentials } = {}) {
+  const app = await createApp(settings);
+  const photoFiles = await openPhotoFiles(settings.dataDir).catch(blame('DATA_DIR'));
+  const secret = await loadSecret(settings.dataDir).catch(blame('DATA_DIR'));
+  await app.register(jwt, { secret });
+  const store = await openStore(settings, app.log).catch(
+    blame(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'),
+  );
+
+  /** What every service is given as its first argument. */
+  const context = {
+    settings,
+    store,
+    photoFiles,
+    secret,
+    log: app.log,
+    mailer: createMailer(settings),
+    credentials: credentials ?? createCredentials({ settings, store, secret, jwt: app.jwt }),
+    publicUrl: settings.publicUrl,
+    stopping: false,
+  };
+  await addRoutes(app, context);
+
+  try {
+    await app
+      .listen({ host: settings.host, port: settings.port, backlog: 4096 })
+      .catch(blame('HOST and PORT'));
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+  const url = urlOf(settings.host, app.server.address().port);
+  context.publicUrl ??= url;
+  const jobs = startJobs(context);
+
+  async function stop() {
+    context.stopping = true;
+    store.signals.wakeAll();
+    await app.close();
+    await jobs.stop();
+    await store.close();
+  }
+
+  let stopped;
+  return { url, close: () => (stopped ??= stop()) };
+}

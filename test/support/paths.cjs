@@ -1,0 +1,7 @@
+// CommonJS, because Jest loads these helpers too and has no import.meta.
+const { join } = require('node:path');
+
+module.exports = {
+  cli: join(__dirname, '../../server/cli.js'),
+  clockAhead: join(__dirname, 'clockAhead.js'),
+};

@@ -1,0 +1,93 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import paths from './paths.cjs';
+import { createDatabase } from './postgres.js';
+
+const running = new Set();
+process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
+
+/**
+ * Starts the real server as a process, on a free port and with a new DATA_DIR. `env` holds its settings: none is
+ * inherited. Rate limits are lifted unless it sets RATE_LIMIT_FACTOR, and CLOCK_AHEAD_MS sets its clock ahead.
+ * With TEST_DATABASE_URL in this process's environment, it gets a new database on that PostgreSQL server.
+ */
+export async function startTestServer(env = {}) {
+  const cluster = process.env.TEST_DATABASE_URL;
+  const database = cluster && !('DATABASE_URL' in env) ? await createDatabase(cluster) : null;
+  const dataDir = env.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'roof-leak-test-')));
+  const settings = {
+    PORT: 0,
+    DATA_DIR: dataDir,
+    DATABASE_URL: database?.url,
+    RATE_LIMIT_FACTOR: 1000,
+    ...env,
+  };
+  let child;
+  let output = '';
+
+  function launch() {
+    const preload = settings.CLOCK_AHEAD_MS ? ['--import', pathToFileURL(paths.clockAhead).href] : [];
+    const launched = spawn(process.execPath, [...preload, paths.cli], {
+      env: { PATH: process.env.PATH, ...settings },
+    });
+    child = launched;
+    running.add(launched);
+    const start = output.length;
+    return new Promise((resolve, reject) => {
+      function record(text) {
+        output += text;
+        const address = /running at (http:\S+)\/app\//.exec(text);
+        if (address) resolve(address[1]);
+      }
+      launched.stdout.setEncoding('utf8').on('data', record);
+      launched.stderr.setEncoding('utf8').on('data', record);
+      launched.on('close', (code) => {
+        running.delete(launched);
+        reject(new Error(`The server ended with code ${code}:\n${output.slice(start)}`));
+      });
+    });
+  }
+
+  /** Gives the exit code. */
+  async function end(signal) {
+    if (running.has(child)) {
+      child.kill(signal);
+      await once(child, 'close');
+    }
+    return child.exitCode;
+  }
+
+  async function close() {
+    await end('SIGKILL');
+    await database?.drop();
+    if (!env.DATA_DIR) await rm(dataDir, { recursive: true, force: true });
+  }
+
+  const url = await launch().catch(async (error) => {
+    await close();
+    throw error;
+  });
+  settings.PORT = new URL(url).port;
+
+  return {
+    url,
+    dataDir,
+    databaseUrl: settings.DATABASE_URL,
+    pid: () => child.pid,
+    output: () => output,
+    stop: () => end('SIGTERM'),
+    kill: () => end('SIGKILL'),
+    /** Stops it if it runs, and starts it on the same port and data, with `changes` to its settings. */
+    async restart(changes) {
+      await end('SIGTERM');
+      Object.assign(settings, changes);
+      await launch();
+    },
+    /** Ends it and removes its data. */
+    close,
+  };
+}
