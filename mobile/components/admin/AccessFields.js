@@ -1,0 +1,64 @@
+import { useWatch } from 'react-hook-form';
+import { ROLE_LABELS } from '../../../domain/labels.js';
+import { useSearched } from '../../hooks/useSearched';
+import { labelOptions, recordOptions } from '../../utils/options';
+import { ChoiceField } from '../form/ChoiceField';
+import { PickerField } from '../form/PickerField';
+import { SearchBox } from '../ui/SearchBox';
+
+const MOST_LISTED = 12;
+
+const ROLE_OPTIONS = labelOptions(ROLE_LABELS, {
+  staff: 'Reports leaks in their buildings',
+  contractor: 'Gets and repairs their company’s leaks',
+  owner: 'Follows their buildings and verifies repairs',
+  admin: 'Sees everything, and manages buildings and people',
+});
+
+function BuildingsField({ buildings }) {
+  const chosen = useWatch({ name: 'building_ids' });
+  const { found, box } = useSearched(buildings, ({ name }) => name);
+  const listed = found.filter(({ id }, index) => index < MOST_LISTED || chosen.includes(id));
+  const more = listed.length < found.length ? ' Search to find the others.' : '';
+
+  return (
+    <ChoiceField
+      name="building_ids"
+      label="Building access"
+      many
+      stacked
+      options={recordOptions(listed)}
+      hint={`${chosen.length} of ${buildings.length} chosen.${more}`}
+    >
+      {buildings.length > MOST_LISTED && <SearchBox label="Search buildings" {...box} />}
+    </ChoiceField>
+  );
+}
+
+/** A role, and the company or buildings that go with it. */
+export function AccessFields({ buildings, companies }) {
+  const role = useWatch({ name: 'role' });
+  return (
+    <>
+      <ChoiceField name="role" label="Role" stacked options={ROLE_OPTIONS} />
+      {role === 'contractor' && (
+        <PickerField
+          name="contractor_company_id"
+          label="Contractor company"
+          options={recordOptions(companies)}
+          hint={companies.length === 0 && 'Add the company first, under Manage.'}
+        />
+      )}
+      {hasOwnBuildings(role) && <BuildingsField buildings={buildings} />}
+    </>
+  );
+}
+
+const hasOwnBuildings = (role) => role === 'staff' || role === 'owner';
+
+/** Leaves out what was chosen for another role than the final one. */
+export const accessOf = ({ role, building_ids, contractor_company_id }) => ({
+  role,
+  building_ids: hasOwnBuildings(role) ? building_ids : [],
+  contractor_company_id: role === 'contractor' ? contractor_company_id : null,
+});

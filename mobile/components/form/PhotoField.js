@@ -1,0 +1,55 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { useDialog } from '../modal/dialogContext';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { PhotoStrip } from '../ui/PhotoStrip';
+import { Field } from './Field';
+
+const CAMERA_DENIED = {
+  title: 'The camera is not allowed',
+  message: 'You can allow it in the phone’s settings, or choose photos from the gallery instead.',
+  yes: 'Open gallery',
+};
+
+/** The form's photos of one kind. `picker` comes from usePhotoPicker. */
+export function PhotoField({ picker, kind, label, optional }) {
+  const dialog = useDialog();
+  const { field, fieldState } = useController({ name: 'photos' });
+  const status = picker.status.kind === kind ? picker.status : {};
+  const isFull = field.value.length >= picker.limit;
+
+  async function openCamera() {
+    if (await picker.mayUseCamera()) await picker.fromCamera(kind);
+    else if (await dialog.ask(CAMERA_DENIED)) await picker.fromGallery(kind);
+  }
+
+  const source = (icon, name, onPress) => (
+    <Button
+      icon={icon}
+      label={name}
+      aria-label={`${label}: ${name}`}
+      disabled={isFull}
+      onPress={onPress}
+      style={shared.grow}
+    />
+  );
+
+  return (
+    <Field
+      name={optional ? kind : 'photos'}
+      label={label}
+      optional={optional}
+      error={optional ? undefined : fieldState.error}
+      hint={status.busy ? 'Preparing photos…' : `${field.value.length} of at most ${picker.limit} photos`}
+    >
+      <PhotoStrip photos={field.value.filter((photo) => photo.kind === kind)} onRemove={picker.remove} />
+      <View style={shared.wrap}>
+        {source('camera', 'Camera', openCamera)}
+        {source('images', 'Gallery', () => picker.fromGallery(kind))}
+      </View>
+      <Notice tone="red" message={status.problem} />
+    </Field>
+  );
+}

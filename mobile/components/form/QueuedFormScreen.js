@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatTime } from '../../utils/time';
+import { DISCARD_DRAFT } from '../leak/DraftList';
+import { useDialog } from '../modal/dialogContext';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { FormScreen } from './FormScreen';
+
+/** The screen of a form from useQueuedForm. By default it sends the form and goes back. */
+export function QueuedFormScreen({ draft, onSubmit, children, ...props }) {
+  const dialog = useDialog();
+  const navigation = useNavigation();
+  const { form, resumed, autosave, storageProblem } = draft;
+
+  async function sendAndReturn(body) {
+    await draft.submit(body);
+    navigation.goBack();
+  }
+
+  async function discard() {
+    if (!(await dialog.ask(DISCARD_DRAFT))) return;
+    await draft.discard();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      {...props}
+      form={form}
+      onSubmit={onSubmit ?? sendAndReturn}
+      mayLeave={autosave && !storageProblem}
+      problem={storageProblem}
+    >
+      {resumed && (
+        <Notice
+          tone={resumed.problem ? 'amber' : 'blue'}
+          title={resumed.problem ? 'This was not accepted' : 'Your draft is back'}
+          message={resumed.problem ?? `Saved ${formatTime(resumed.saved_at)}. It has not been sent.`}
+        >
+          <Button label="Discard draft" tone="red" onPress={discard} />
+        </Notice>
+      )}
+      {children}
+    </FormScreen>
+  );
+}

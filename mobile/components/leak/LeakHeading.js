@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { placeOf } from '../../../domain/labels.js';
+import { useNow } from '../../hooks/useNow';
+import { shared } from '../../styles/shared';
+import { formatAge } from '../../utils/time';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { LeakTags } from './LeakTags';
+import { PendingStrip } from './PendingStrip';
+
+/** Which leak this is, and how bad. */
+export function LeakHeading({ leak, children }) {
+  const now = useNow();
+  return (
+    <Card>
+      <View style={shared.tightStack}>
+        {leak.number && (
+          <Text size="small" tone="muted">{`Leak ${leak.number} · ${formatAge(leak.reported_at, now)}`}</Text>
+        )}
+        <Text role="heading" aria-level={2} size="title" bold>
+          {leak.building_name}
+        </Text>
+        <Text>{placeOf(leak)}</Text>
+      </View>
+      <LeakTags leak={leak} now={now} />
+      {children}
+      {leak.pending && <PendingStrip pending={leak.pending} />}
+    </Card>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '../../../domain/limits.js';
+import { useHome } from '../../hooks/useHome';
+import { useLeakActions } from '../../hooks/useLeakActions';
+import { useNow } from '../../hooks/useNow';
+import { useSelection } from '../../hooks/useSelection';
+import { useUser } from '../../hooks/useSession';
+import { useUnsentWork } from '../../hooks/useUnsentWork';
+import { nextStep } from '../../utils/leakActions';
+import { SetupChecklist } from '../admin/SetupChecklist';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ListScreen } from '../ui/ListScreen';
+import { SearchBox } from '../ui/SearchBox';
+import { TabStrip } from '../ui/TabStrip';
+import { BuildingHeading } from './BuildingHeading';
+import { DraftList } from './DraftList';
+import { LeakRow } from './LeakRow';
+import { SelectionBar } from './SelectionBar';
+import { CrewFilter, TriageTools } from './TriageTools';
+
+const TABS = {
+  open: { label: 'Open', empty: 'No leaks are waiting' },
+  in_progress: { label: 'In progress', empty: 'No leaks in progress' },
+  completed: { label: 'Completed', empty: 'No completed repairs' },
+  all: { label: 'All', empty: 'No leaks here' },
+};
+
+const countLabel = (count) => (count >= LIMITS.tabCount ? `${LIMITS.tabCount - 1}+` : count?.toString());
+
+function emptyState({ search, counts, tab, crew }, isContractor) {
+  if (search.trim())
+    return { icon: 'search', title: 'No leaks match', message: 'Try another tab, or fewer words.' };
+  if (counts.all > 0 || crew)
+    return { icon: 'checkmark-done', title: TABS[tab].empty, message: 'The other tabs have the rest.' };
+  const message = isContractor
+    ? 'A new leak appears here the moment it is reported.'
+    : 'When water comes in, tap Report leak.';
+  return { icon: 'water-outline', title: 'No leaks reported yet', message };
+}
+
+/** Home's list. For a contractor it is the triage list, whose rows can be ticked and acted on together. */
+export function LeakList({ openId, onOpen }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  const now = useNow();
+  const home = useHome();
+  const selection = useSelection(home.leaks, home.list.loadMore);
+  const { drafts, discardDraft } = useUnsentWork();
+  const { start, openDraft } = useLeakActions();
+  const isContractor = user.role === 'contractor';
+  const clearSelection = () => selection.keepOnly([]);
+
+  const renderItem = (item) =>
+    item.leaks ? (
+      <BuildingHeading group={item} selectedIds={selection.ids} onSelect={selection.select} />
+    ) : (
+      <LeakRow
+        leak={item}
+        now={now}
+        step={isContractor ? nextStep(user, item) : undefined}
+        selected={selection.ids.has(item.id)}
+        isOpen={item.id === openId}
+        onOpen={onOpen}
+        onStep={start}
+        onSelect={home.isTriage ? selection.select : undefined}
+      />
+    );
+
+  const header = (
+    <>
+      {user.role === 'admin' && <SetupChecklist />}
+      <DraftList drafts={drafts} onOpen={openDraft} onDiscard={discardDraft} />
+      {home.canSearch && (
+        <SearchBox label="Search number, building or place" value={home.search} onChange={home.setSearch} />
+      )}
+      {isContractor && home.tab !== 'open' && <CrewFilter crew={home.crew} onChange={home.setCrew} />}
+      {home.isTriage && home.leaks.length > 0 && (
+        <TriageTools
+          allSelected={selection.selected.length === home.leaks.length}
+          onSelectAll={(all) => (all ? selection.selectAll() : clearSelection())}
+          grouped={home.grouped}
+          onGroup={home.setGrouped}
+        />
+      )}
+    </>
+  );
+
+  const footer = isContractor ? (
+    selection.selected.length > 0 && (
+      <SelectionBar user={user} leaks={selection.selected} onAction={start} onClear={clearSelection} />
+    )
+  ) : (
+    <Button kind="main" icon="water" label="Report leak" onPress={() => navigation.navigate('ReportLeak')} />
+  );
+
+  const tabs = Object.entries(TABS).map(([value, { label }]) => ({
+    value,
+    label,
+    count: countLabel(home.counts[value]),
+  }));
+
+  return (
+    <ListScreen
+      list={home.list}
+      renderItem={renderItem}
+      top={<TabStrip tabs={tabs} current={home.tab} onChange={home.showTab} />}
+      header={header}
+      empty={<EmptyState {...emptyState(home, isContractor)} />}
+      footer={footer}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { STATUS_LABELS } from '../../../domain/labels.js';
+import { shared } from '../../styles/shared';
+import { ACTION_LABELS } from '../../utils/leakActions';
+import { formatTime } from '../../utils/time';
+import { Text } from '../ui/Text';
+import { Dialog } from './Dialog';
+
+const explain = ({ conflict, dropped, kept_draft }) =>
+  [
+    conflict &&
+      `${STATUS_LABELS[conflict.status]}${conflict.by ? ` by ${conflict.by}` : ''}, ${formatTime(conflict.at)}.`,
+    dropped.length > 0 && `Also not sent: ${dropped.map((action) => ACTION_LABELS[action]).join(', ')}.`,
+    kept_draft && 'What you entered is kept as a draft on the Leaks tab.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** The queued writes that the server refused, and why. */
+export function RefusalsDialog({ refusals, onDismiss }) {
+  if (refusals.length === 0) return null;
+  return (
+    <Dialog
+      title={refusals.length === 1 ? 'This was not accepted' : `${refusals.length} were not accepted`}
+      onAnswer={onDismiss}
+    >
+      {refusals.map((refusal) => (
+        <View key={refusal.id} style={shared.tightStack}>
+          <Text bold>{refusal.title}</Text>
+          <Text tone="red">{refusal.message}</Text>
+          <Text size="small" tone="muted">
+            {explain(refusal)}
+          </Text>
+        </View>
+      ))}
+    </Dialog>
+  );
+}

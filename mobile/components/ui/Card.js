@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { Text } from './Text';
+
+export function Card({ title, children }) {
+  return (
+    <View style={[shared.card, shared.stack]}>
+      {title && (
+        <Text role="heading" aria-level={2} bold tone="blue">
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useServerData';
+import { shared } from '../../styles/shared';
+import { space } from '../../styles/tokens';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { ScreenFrame } from './Screen';
+import { Waiting } from './Waiting';
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A screen for a list from useServerData or usePagedData. `top` stays in place, and `header` scrolls with the rows. */
+export function ListScreen({ list, renderItem, top, header, empty, footer }) {
+  const online = useOnline();
+  const [pulling, setPulling] = useState(false);
+
+  async function pull() {
+    setPulling(true);
+    await list.refresh();
+    setPulling(false);
+  }
+
+  return (
+    <ScreenFrame footer={footer}>
+      {top}
+      <FlatList
+        data={list.data}
+        renderItem={({ item }) => renderItem(item)}
+        contentContainerStyle={[shared.column, styles.rows]}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            {header}
+            {online && list.data && list.error && (
+              <Notice tone="amber" title="This list may be out of date" message={list.error.message}>
+                <Button label="Try again" onPress={list.refresh} />
+              </Notice>
+            )}
+            <View />
+          </>
+        }
+        ListEmptyComponent={list.data ? empty : <Waiting queries={[list]} />}
+        ListFooterComponent={list.hasMore && !list.error ? <Waiting queries={[]} /> : null}
+        refreshControl={<RefreshControl refreshing={pulling} onRefresh={pull} />}
+        onEndReached={() => list.loadMore?.()}
+        initialNumToRender={8}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A virtualized list measures its rows itself, and would not count a flex gap.
+  rows: { gap: 0 },
+  gap: { height: space.md },
+  header: { gap: space.md },
+});

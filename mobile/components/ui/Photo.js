@@ -1,0 +1,29 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoUris } from '../../hooks/usePhotoUris';
+import { radius, tint } from '../../styles/tokens';
+import { Icon } from './Icon';
+
+/** A square thumbnail. */
+export function Photo({ photo, side }) {
+  const [uri] = usePhotoUris([photo], 'thumb');
+  return (
+    <View style={[styles.frame, { width: side, height: side }]}>
+      {uri ? (
+        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={uri === null ? 'cloud-offline-outline' : 'image-outline'} tone="muted" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: tint.muted,
+  },
+});

@@ -1,0 +1,36 @@
+import { KEPT, saveRecord, serverData, wholeList } from './serverData';
+
+// Only what lists and the report form show, so that thousands of buildings fit in the offline cache.
+const brief = ({ id, name, address_line, contractor_name, contractor_phone, roof_areas }) => ({
+  id,
+  name,
+  address_line,
+  contractor_name,
+  contractor_phone,
+  roof_areas: roof_areas.map((area) => ({ id: area.id, label: area.label })),
+});
+
+const buildingUrl = (id) => `/buildings/${encodeURIComponent(id)}`;
+
+export const buildingQueries = serverData.injectEndpoints({
+  endpoints: (build) => ({
+    buildings: build.query({ ...wholeList('/buildings', brief), ...KEPT, providesTags: ['Building'] }),
+    building: build.query({
+      query: (id) => ({ url: buildingUrl(id) }),
+      providesTags: ['Building'],
+      keepUnusedDataFor: 0,
+    }),
+    placards: build.query({ query: (id) => ({ url: `${buildingUrl(id)}/placards` }) }),
+    companies: build.query({ ...wholeList('/contractor-companies'), providesTags: ['Company'] }),
+    saveBuilding: build.mutation({ query: saveRecord('/buildings'), invalidatesTags: ['Building'] }),
+    saveRoofArea: build.mutation({
+      query: ({ buildingId, ...area }) =>
+        saveRecord(area.id ? '/roof-areas' : `${buildingUrl(buildingId)}/roof-areas`)(area),
+      invalidatesTags: ['Building'],
+    }),
+    saveCompany: build.mutation({
+      query: saveRecord('/contractor-companies'),
+      invalidatesTags: ['Company', 'Building'],
+    }),
+  }),
+});

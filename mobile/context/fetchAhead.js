@@ -1,0 +1,63 @@
+import { cachePhoto } from '../database/photoCache';
+import { listFilter } from '../utils/leakLists';
+import { coalesced } from '../utils/promises';
+import { buildingQueries } from './buildingQueries';
+import { leakQueries } from './leakQueries';
+
+const PAUSE_MS = 1500;
+const JOB_STATUSES = ['acknowledged', 'dispatched'];
+const MOST_JOBS = 100;
+const FRESH = { subscribe: false, forceRefetch: true };
+
+const { leakList, leak, crews } = leakQueries.endpoints;
+
+/** Fetches what a user will need with no signal: buildings, unfinished leaks, and a contractor's jobs in full. */
+export function createFetchAhead(account, dispatch, getState) {
+  let timer = null;
+
+  async function fetchList(tab, crew) {
+    const filter = listFilter(getState().session.user, { tab, crew });
+    const first = await dispatch(leakList.initiate(filter, FRESH));
+    const wantsSecond = first?.data?.pages.length === 1 && first.data.pages[0].next_cursor;
+    const list = wantsSecond
+      ? await dispatch(leakList.initiate(filter, { subscribe: false, direction: 'forward' }))
+      : first;
+    return list?.data?.pages.flatMap((page) => page.items) ?? [];
+  }
+
+  async function fetchJob({ id, version }) {
+    const cached = leak.select(id)(getState()).data;
+    const details = cached?.version >= version ? cached : await dispatch(leak.initiate(id, FRESH)).unwrap();
+    for (const photo of details.photos) {
+      await cachePhoto(account, photo.id, 'thumb');
+      await cachePhoto(account, photo.id);
+    }
+  }
+
+  async function fetchLeaks() {
+    const [inProgress] = await Promise.all([fetchList('in_progress'), fetchList('open')]);
+    const { session, preferences } = getState();
+    if (session.user.role !== 'contractor') return;
+    dispatch(crews.initiate(undefined, FRESH));
+    const ownCrews = preferences.crew ? await fetchList('in_progress', preferences.crew) : [];
+    const jobs = [...ownCrews, ...inProgress].filter(({ status }) => JOB_STATUSES.includes(status));
+    for (const job of jobs.slice(0, MOST_JOBS)) await fetchJob(job);
+  }
+
+  // What fails now is fetched after the next change or reconnection.
+  const leaksNow = coalesced(() => fetchLeaks().catch(() => {}));
+
+  return {
+    everything() {
+      dispatch(buildingQueries.endpoints.buildings.initiate(undefined, FRESH));
+      leaksNow();
+    },
+    leaksSoon() {
+      timer ??= setTimeout(() => {
+        timer = null;
+        leaksNow();
+      }, PAUSE_MS);
+    },
+    stop: () => clearTimeout(timer),
+  };
+}

@@ -1,0 +1,9 @@
+import { KEPT, pagedList, serverData } from './serverData';
+
+export const inboxQueries = serverData.injectEndpoints({
+  endpoints: (build) => ({
+    inbox: build.infiniteQuery({ ...pagedList('/notifications'), ...KEPT }),
+    markRead: build.mutation({ query: (data) => ({ method: 'POST', url: '/notifications/read', data }) }),
+    failedMail: build.infiniteQuery(pagedList('/mail')),
+  }),
+});

@@ -1,0 +1,32 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const MOST_ROWS = 500;
+
+function takeNewer(state, leaks) {
+  for (const leak of leaks) {
+    if (!(state.rows[leak.id]?.version >= leak.version)) state.rows[leak.id] = leak;
+  }
+  for (const id of Object.keys(state.rows).slice(0, -MOST_ROWS)) delete state.rows[id];
+  state.changes += 1;
+}
+
+const initialState = { rows: {}, writtenAt: {}, leakOfWrite: {}, changes: 0 };
+
+/** Leaks as the channel and the replies to our writes last showed them. They overlay older lists and details. */
+export const latestLeaksSlice = createSlice({
+  name: 'latestLeaks',
+  initialState,
+  reducers: {
+    leaksChanged: (state, { payload }) => takeNewer(state, payload),
+    leakAccepted(state, { payload: { clientId, leak, at } }) {
+      takeNewer(state, [leak]);
+      state.writtenAt[leak.id] = at;
+      state.leakOfWrite[clientId] = leak.id;
+    },
+    leaksForgotten(state) {
+      state.rows = {};
+    },
+  },
+});
+
+export const { leaksChanged, leakAccepted, leaksForgotten } = latestLeaksSlice.actions;

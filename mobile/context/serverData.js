@@ -1,0 +1,55 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { LIMITS } from '../../domain/limits.js';
+import { request } from '../api/signedRequest';
+import { selectAccount } from './sessionSlice';
+
+const WEEK_SECONDS = 7 * 24 * 3600;
+
+/** What the server has said. Each subject adds its endpoints in a file of its own. */
+export const serverData = createApi({
+  reducerPath: 'serverData',
+  baseQuery: (config, { getState }) =>
+    request(selectAccount(getState()), config).then(
+      (data) => ({ data }),
+      (error) => ({ error: { ...error, message: error.message } }),
+    ),
+  refetchOnMountOrArgChange: true,
+  tagTypes: ['Building', 'Company', 'Person', 'Invite'],
+  endpoints: () => ({}),
+});
+
+/** For endpoints whose replies must still be there when the signal has gone. */
+export const KEPT = { keepUnusedDataFor: WEEK_SECONDS };
+
+const isList = ({ data }) => Array.isArray(data?.items);
+
+/** An endpoint for a list that is read a page at a time. */
+export const pagedList = (url, laterPageParams) => ({
+  infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.next_cursor },
+  query: ({ queryArg, pageParam }) => ({
+    url,
+    params: { ...queryArg, ...(pageParam && { cursor: pageParam, ...laterPageParams }) },
+    isOurs: isList,
+  }),
+});
+
+/** An endpoint for a list that is needed whole, such as a picker's. */
+export const wholeList = (url, shape = (item) => item) => ({
+  async queryFn(arg, api, options, fetchPage) {
+    const data = [];
+    let cursor;
+    do {
+      const page = await fetchPage({ url, params: { limit: LIMITS.pageMax, cursor }, isOurs: isList });
+      if (page.error) return page;
+      data.push(...page.data.items.map(shape));
+      cursor = page.data.next_cursor;
+    } while (cursor);
+    return { data };
+  },
+});
+
+/** A query that creates a record, or changes it when it has an `id`. */
+export const saveRecord =
+  (url) =>
+  ({ id, ...data }) =>
+    id ? { method: 'PATCH', url: `${url}/${id}`, data } : { method: 'POST', url, data };

@@ -1,0 +1,39 @@
+import { v5 as derivedId } from 'uuid';
+import { oneAtATime } from '../utils/promises';
+import { workRecordsOf } from './records';
+
+export const queueOf = (account) => workRecordsOf(account, 'queue');
+
+export const readQueue = async (account) => (await queueOf(account).all()).sort((a, b) => a.order - b.order);
+
+/**
+ * Stores writes for the replay. A write is `{ client_id, action, leak_id, body, photos?, title, values? }`:
+ * `action` is "report" or one of the domain's actions, and `values` is the form, kept in case of a refusal.
+ */
+export const enqueue = oneAtATime(async (account, writes) => {
+  const queued = await readQueue(account);
+  // Counted on from the queue's end, because the clock can be set back.
+  let order = queued.at(-1)?.order ?? 0;
+  for (const { photos = [], ...write } of writes) {
+    if (queued.some((item) => item.client_id === write.client_id)) continue;
+    await queueOf(account).put(write.client_id, {
+      ...write,
+      // Derived, so that one draft sent from two tabs uploads each photo once.
+      photos: photos.map((photo) => ({ ...photo, client_id: derivedId(photo.file, write.client_id) })),
+      order: ++order,
+      queued_at: new Date().toISOString(),
+      sent: false,
+    });
+  }
+});
+
+/** Returns the changed item, or null when it has left the queue meanwhile. */
+export const updateQueued = oneAtATime(async (account, clientId, change) => {
+  const item = await queueOf(account).get(clientId);
+  if (!item) return null;
+  const changed = { ...item, ...change(item) };
+  await queueOf(account).put(clientId, changed);
+  return changed;
+});
+
+export const isPhotoWaiting = (photo) => !photo.id && !photo.problem;

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const STORAGE_FULL = 'Not saved: this device has no storage left. Free some space and try again.';
+
+// The number is the format's version. What a release has stored must open in every later one.
+const ROOT = 'roofleak/1';
+
+/** One kind of JSON record of one account. Each has its own key, so two browser tabs never overwrite each other. */
+export function recordsOf({ server, userId }, kind) {
+  const prefix = `${ROOT}/${encodeURIComponent(server)}/${userId}/${kind}/`;
+  const keys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+  return {
+    owns: (key) => key.startsWith(prefix),
+    get: async (id) => JSON.parse(await AsyncStorage.getItem(prefix + id)),
+    put: (id, record) => AsyncStorage.setItem(prefix + id, JSON.stringify(record)),
+    remove: (id) => AsyncStorage.removeItem(prefix + id),
+    clear: async () => Promise.all((await keys()).map((key) => AsyncStorage.removeItem(key))),
+    async all() {
+      const pairs = await AsyncStorage.multiGet(await keys());
+      return pairs.map(([, json]) => JSON.parse(json)).filter(Boolean);
+    },
+  };
+}
+
+/** Records of the user's own work. When storage is full, cached replies make way for them. */
+export function workRecordsOf(account, kind) {
+  const records = recordsOf(account, kind);
+  const put = (id, record) =>
+    records.put(id, record).catch(async () => {
+      await recordsOf(account, 'cache').clear();
+      await records.put(id, record).catch((cause) => {
+        throw new Error(STORAGE_FULL, { cause });
+      });
+    });
+  return { ...records, put };
+}
+
+export const SESSION_KEY = `${ROOT}/session`;
+
+/** `{ server, user }`, kept so that the app opens offline. */
+export const readSession = async () => JSON.parse(await AsyncStorage.getItem(SESSION_KEY));
+export const saveSession = (session) => AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));

@@ -1,0 +1,144 @@
+import { postPhoto, postWrite } from '../api/queuedCalls';
+import { unsentPhotoFiles } from '../device/photoFiles';
+import { createLane } from './lane';
+import { isPhotoWaiting, queueOf, readQueue, updateQueued } from './queue';
+import { readSession } from './records';
+import { withdraw } from './refusals';
+import { releasePhotos } from './unsentPhotos';
+
+const PHOTO_TIMEOUT_MS = 60_000;
+const PHOTO_MISSING = { missing: true, problem: 'A photo is no longer on this device, so it was not sent.' };
+
+/** Failures that the next item would meet too. Any other holds back only its own leak. */
+const endsThePass = (error) => error.code === 'unreachable' || error.status === 401 || error.status === 429;
+
+/**
+ * Sends an account's queue in two lanes, writes and photos, so that a slow photo never holds up a report.
+ * A report goes before its photos, and a repair after its own. Every step can be repeated safely, which is what
+ * makes a killed app, a lost reply and a second browser tab harmless.
+ */
+export function createReplay(account, { onAccepted, onChange } = {}) {
+  let stopped = false;
+
+  /** Takes an item out of the queue once nothing of it is left to send. */
+  async function settle(item) {
+    if (!item || item.photos.some(isPhotoWaiting)) return;
+    const problem = item.photos.find((photo) => photo.problem)?.problem;
+    if (problem) await withdraw(account, item, { message: problem });
+    else if (item.sent) await queueOf(account).remove(item.client_id);
+  }
+
+  async function advance(item, change) {
+    const changed = await updateQueued(account, item.client_id, change);
+    await releasePhotos(account, item.photos);
+    await settle(changed);
+    onChange?.();
+  }
+
+  async function sendWrite(item) {
+    try {
+      const reply = await postWrite(account, item);
+      onAccepted?.(item, reply);
+      await advance(item, () => ({ sent: true, leak_id: item.leak_id ?? reply.id }));
+      if (item.photos.some(isPhotoWaiting)) photoLane.run();
+    } catch (error) {
+      if (!error.refused) throw error;
+      await withdraw(account, item, error);
+      onChange?.();
+    }
+  }
+
+  async function upload(item, photo, timeout) {
+    // Checked first, because a missing file looks like a network error and would be retried for ever.
+    const filePart = await unsentPhotoFiles.formPartOf(photo.file);
+    if (!filePart) return PHOTO_MISSING;
+    try {
+      return { id: (await postPhoto(account, item.leak_id, photo, filePart, timeout)).id };
+    } catch (error) {
+      if (!error.refused) throw error;
+      return { problem: error.message };
+    }
+  }
+
+  async function sendPhotos(item, timeout) {
+    for (const photo of item.photos.filter(isPhotoWaiting)) {
+      if (stopped) return;
+      const outcome = await upload(item, photo, timeout);
+      // Still waiting, unless another tab has sent it and deleted the file.
+      const isThisOne = (each) => each.client_id === photo.client_id && isPhotoWaiting(each);
+      await advance(item, ({ photos }) => ({
+        photos: photos.map((each) => (isThisOne(each) ? { ...each, ...outcome } : each)),
+      }));
+    }
+    if (!item.sent) writeLane.run();
+  }
+
+  /** Calls `step` with each item in order, read afresh. Returns whether every step succeeded. */
+  async function eachQueued(step) {
+    let clean = true;
+    for (const { client_id } of await readQueue(account)) {
+      const item = await queueOf(account).get(client_id);
+      if (stopped) break;
+      try {
+        if (item) await step(item);
+      } catch (error) {
+        if (endsThePass(error)) return false;
+        clean = false;
+      }
+    }
+    return clean;
+  }
+
+  // Repairs whose turn has come: the server takes their photos only once the dispatch before them has gone.
+  const repairsDue = new Set();
+
+  const writeLane = createLane(() => {
+    const heldLeaks = new Set();
+    return eachQueued(async (item) => {
+      const leak = item.leak_id ?? item.body.same_as ?? item.client_id;
+      if (heldLeaks.has(leak)) return;
+      heldLeaks.add(leak);
+      const photosWait = item.photos.some(isPhotoWaiting);
+      if (item.action === 'repair' && photosWait) {
+        if (!repairsDue.has(item.client_id)) photoLane.run();
+        repairsDue.add(item.client_id);
+        return;
+      }
+      if (!item.sent && !item.photos.some((photo) => photo.problem)) await sendWrite(item);
+      // Left by an app that was ended between its last step and tidying up.
+      else if (!photosWait) await advance(item, () => ({}));
+      heldLeaks.delete(leak);
+    });
+  });
+
+  const photoLane = createLane((failedPasses) =>
+    eachQueued(async (item) => {
+      const isDue = (item.sent || repairsDue.has(item.client_id)) && item.photos.some(isPhotoWaiting);
+      // The time allowed grows, so that even the slowest link gets a photo through in the end.
+      if (isDue) await sendPhotos(item, PHOTO_TIMEOUT_MS * Math.min(failedPasses + 1, 10));
+    }),
+  );
+
+  return {
+    /** Tries everything now, whatever the backoff. Resolves when both lanes have had their turn. */
+    async flush() {
+      await writeLane.run();
+      await photoLane.run();
+      await writeLane.idle();
+    },
+    stop() {
+      stopped = true;
+      writeLane.stop();
+      photoLane.stop();
+    },
+  };
+}
+
+/** One round for whoever is signed in, for the background task. */
+export async function replaySavedAccount() {
+  const session = await readSession();
+  if (!session?.user) return;
+  const replay = createReplay({ server: session.server, userId: session.user.id });
+  await replay.flush();
+  replay.stop();
+}

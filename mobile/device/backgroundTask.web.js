@@ -1,0 +1,2 @@
+/** A closed page cannot run. Its queue goes when it is next opened. */
+export function runInBackground() {}

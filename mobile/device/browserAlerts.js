@@ -1,0 +1,4 @@
+/** Only a browser tab keeps polling while hidden. A phone in a pocket is reached by mail. */
+export const browserAlertPermission = () => 'unavailable';
+export const askBrowserAlertPermission = async () => 'unavailable';
+export function announceInHiddenTab() {}

@@ -1,0 +1,20 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { LIMITS } from '../../domain/limits.js';
+
+const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
+
+/** An upright JPEG whose long edge is within the limit. The size is the decoded one: pickers may report 0×0. */
+export async function compressPhoto(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > LIMITS.photoEdge) {
+    const longEdge = image.width >= image.height ? 'width' : 'height';
+    const original = image;
+    image = await context.resize({ [longEdge]: LIMITS.photoEdge }).renderAsync();
+    original.release();
+  }
+  const saved = await image.saveAsync(JPEG);
+  image.release();
+  context.release();
+  return saved;
+}

@@ -1,0 +1,2 @@
+/** An installed app already opens with no signal. */
+export function installOfflineShell() {}

@@ -1,0 +1,20 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { Share } from 'react-native';
+import { PHONE_KIND } from './phoneKind';
+
+// These open whichever navigation app the phone has, so no map provider is contacted from here.
+const NAVIGATION_SCHEMES = { ios: 'maps:?daddr=', android: 'geo:0,0?q=' };
+
+export const CAN_NAVIGATE = Boolean(PHONE_KIND);
+
+export const navigateTo = (address) => openURL(NAVIGATION_SCHEMES[PHONE_KIND] + encodeURIComponent(address));
+
+/** An extension ("x12", "ext. 12") is dialled after a pause. */
+export const call = (phone) =>
+  openURL(`tel:${phone.replace(/\s*(ext\.?|x|#)\s*(?=\d)/i, ',').replace(/[^\d+,]/g, '')}`);
+
+export const copyText = (text) => setStringAsync(text);
+
+// A browser rejects when the user closes the share sheet.
+export const shareText = (message) => Share.share({ message }).catch(() => {});

@@ -1,0 +1,10 @@
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { replaySavedAccount } from './database/replay';
+import { runInBackground } from './device/backgroundTask';
+import { installOfflineShell } from './device/offlineShell';
+
+runInBackground(replaySavedAccount);
+installOfflineShell();
+registerRootComponent(App);

@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../components/ui/Button';
+import { Icon } from '../components/ui/Icon';
+import { useUnreadCount } from '../hooks/useAlerts';
+import { useIsWide } from '../hooks/useIsWide';
+import { useUser } from '../hooks/useSession';
+import { History } from '../pages/History';
+import { Home } from '../pages/Home';
+import { Inbox } from '../pages/Inbox';
+import { Manage } from '../pages/Manage';
+import { Settings } from '../pages/Settings';
+import { color, fontSize, size, tint } from '../styles/tokens';
+import { HEADER_OPTIONS } from './theme';
+
+const Tab = createBottomTabNavigator();
+
+export const TAB_PATHS = {
+  Leaks: '',
+  Inbox: 'inbox',
+  History: 'history',
+  Manage: 'manage',
+  Settings: 'settings',
+};
+
+const ICONS = {
+  Leaks: 'water',
+  Inbox: 'notifications',
+  History: 'time',
+  Manage: 'business',
+  Settings: 'settings',
+};
+
+export function Tabs({ navigation }) {
+  const { role } = useUser();
+  const unread = useUnreadCount();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+
+  const screenOptions = ({ route }) => ({
+    ...HEADER_OPTIONS,
+    tabBarPosition: isWide ? 'left' : 'bottom',
+    tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+    tabBarStyle: isWide ? { minWidth: size.sideBar } : { height: size.tabBar + bottom },
+    tabBarLabelStyle: { fontSize: isWide ? fontSize.body : fontSize.caption },
+    tabBarAllowFontScaling: false,
+    tabBarHideOnKeyboard: !isWide,
+    tabBarActiveTintColor: color.blue,
+    tabBarInactiveTintColor: color.muted,
+    tabBarActiveBackgroundColor: isWide ? tint.blue : undefined,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={`${ICONS[route.name]}${focused ? '' : '-outline'}`} tone={focused ? 'blue' : 'muted'} />
+    ),
+  });
+
+  const logLeak = () => (
+    <Button kind="link" icon="add" label="Log a leak" onPress={() => navigation.navigate('ReportLeak')} />
+  );
+  const badge = unread > 0 && {
+    tabBarBadge: unread > 99 ? '99+' : unread,
+    tabBarAccessibilityLabel: `Inbox, ${unread} unread`,
+  };
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen
+        name="Leaks"
+        component={Home}
+        options={{ headerRight: role === 'contractor' ? logLeak : undefined }}
+      />
+      <Tab.Screen name="Inbox" component={Inbox} options={{ ...badge }} />
+      <Tab.Screen name="History" component={History} />
+      {role === 'admin' && <Tab.Screen name="Manage" component={Manage} />}
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

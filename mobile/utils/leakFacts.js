@@ -1,0 +1,127 @@
+import moment from 'moment';
+import {
+  HAZARD_LABELS,
+  SEVERITY_LABELS,
+  SOURCE_LABELS,
+  STATUS_LABELS,
+  placeOf,
+} from '../../domain/labels.js';
+import { formatDay, formatSpan } from './time';
+
+// A leak's details as `{ label, value, phone? }` rows, for its screen and its printed documents alike.
+
+const CLOCKS_DIFFER_MINUTES = 5;
+
+const known = (facts) => facts.filter(({ value }) => Boolean(value) || value === 0);
+
+export const factsOf = (table) => known(Object.entries(table).map(([label, value]) => ({ label, value })));
+
+export const conditionFacts = (leak) =>
+  factsOf({
+    Severity: SEVERITY_LABELS[leak.severity],
+    'Active water': leak.active_water ? 'Yes' : 'No',
+    Hazards: leak.hazards.map((hazard) => HAZARD_LABELS[hazard]).join(', '),
+  });
+
+export function progressFacts(leak, formatTime) {
+  const clocksDiffer =
+    leak.observed_at &&
+    Math.abs(moment(leak.reported_at).diff(leak.observed_at, 'minutes')) >= CLOCKS_DIFFER_MINUTES;
+  return factsOf({
+    Noticed: clocksDiffer && formatTime(leak.observed_at),
+    'Reported at': formatTime(leak.reported_at),
+    'Acknowledged at': leak.status !== 'reported' && formatTime(leak.acknowledged_at),
+    'Completed at': formatTime(leak.completed_at),
+    'Verified at': formatTime(leak.verified_at),
+  });
+}
+
+export const durationFacts = (leak) =>
+  factsOf({
+    'Response time': formatSpan(leak.reported_at, leak.acknowledged_at),
+    'Repair time': formatSpan(leak.reported_at, leak.completed_at),
+  });
+
+export const placeFacts = (leak) =>
+  factsOf({
+    Address: leak.building?.address_line,
+    'Roof area': leak.roof_area_label,
+    Location: leak.location_text,
+    'Floor or room': leak.floor_room,
+    Coordinates:
+      Number.isFinite(leak.lat) &&
+      Number.isFinite(leak.lng) &&
+      `${leak.lat.toFixed(5)}, ${leak.lng.toFixed(5)}`,
+  });
+
+export const crewFacts = (leak, formatTime) =>
+  factsOf({
+    Crew: leak.crew_name,
+    'Planned arrival': leak.crew_name && (formatTime(leak.planned_arrival) ?? 'Not set'),
+    'On site': formatTime(leak.arrived_at),
+  });
+
+const contact = (label, name, phone) => ({ label, value: name ?? phone, phone });
+
+export const contactFacts = ({ reporter_name, callback_phone, building }) =>
+  known([
+    contact('Reporter', reporter_name, callback_phone),
+    contact('Site contact', building.site_contact_name, building.site_contact_phone),
+  ]);
+
+export const contractorFacts = ({ building }) =>
+  known([contact('Contractor', building.contractor_name, building.contractor_phone)]);
+
+export const accessFacts = (building) =>
+  factsOf({
+    'Access notes': building.access_notes,
+    Hours: building.access_hours,
+    'Building notes': building.notes,
+  });
+
+export const roofFacts = (area) =>
+  factsOf({
+    System: area?.roof_system,
+    Installed: area?.install_year,
+    'Warranty holder': area?.warranty_holder,
+    'Warranty ends': formatDay(area?.warranty_ends_on),
+  });
+
+export const warrantyNotice = (area) =>
+  area?.warranty_ends_on && moment().isSameOrBefore(area.warranty_ends_on, 'day')
+    ? `Under warranty. Check with ${area.warranty_holder ?? 'the warranty holder'} before any permanent repair.`
+    : null;
+
+export const repairSummary = ({ source_category, work_performed }) =>
+  source_category ? `${SOURCE_LABELS[source_category]}: ${work_performed}` : null;
+
+export const earlierLeakFacts = (leak) =>
+  leak.earlier_leaks.map((earlier) => ({
+    label: `Leak ${earlier.number}, ${formatDay(earlier.reported_at)}`,
+    value: [placeOf(earlier), STATUS_LABELS[earlier.status], repairSummary(earlier)]
+      .filter(Boolean)
+      .join(' · '),
+  }));
+
+export const repairFacts = (repair, formatTime) =>
+  factsOf({
+    Source: SOURCE_LABELS[repair.source_category],
+    'Source notes': repair.source_notes,
+    'Work performed': repair.work_performed,
+    Materials: repair.materials,
+    'Labor hours': repair.labor_hours,
+    By: `${repair.documented_by_name}, ${repair.company_name}`,
+    Recorded: formatTime(repair.documented_at),
+  });
+
+export const reportPhotosOf = (leak) => leak.photos.filter((photo) => photo.kind === 'report');
+
+export const repairPhotosOf = (leak, repair) =>
+  ['before', 'after'].flatMap((kind) =>
+    leak.photos.filter((photo) => photo.repair_id === repair.id && photo.kind === kind),
+  );
+
+export const repairTitle = (leak, index) =>
+  leak.repairs.length > 1 ? `Repair ${index + 1} of ${leak.repairs.length}` : 'Repair';
+
+export const PHOTO_CAPTIONS = { before: 'Before', after: 'After' };
