@@ -1,0 +1,3 @@
+import { ensureWebApp } from './setup/webApp.js';
+
+await ensureWebApp();

@@ -1,0 +1,3 @@
+import './ready.js';
+
+await import('../server/cli.js');
