@@ -11,7 +11,7 @@ export async function reviewCoverage(context, tx, companyId) {
   for (const leak of await leaksOfCompany(tx, companyId, ['reported'])) {
     if (leak.alert.state === state) continue;
     await changeLeak(context, tx, leak, (change) => {
-      if (leak.alert.state === 'no_contractor') change.raiseAlert('reported', { inTimeline: false });
+      if (leak.alert.state === 'no_contractor') change.raiseAlert('reported', { forCompanyOnly: true });
       else change.settleAlertState();
     });
   }

@@ -26,13 +26,16 @@ export class LeakChange {
     Object.assign(this.leak, fields, fields.status && { ...NEW_STAY, status_by: actor.display_name });
   }
 
-  /** Adds an event for the leak as it now stands. `request` and `client_id` name the write that caused it. */
-  announce(
-    type,
-    { actor, request, client_id, at = this.#tx.now, details = {}, inTimeline = true, farewell = false } = {},
-  ) {
+  /**
+   * Adds an event for the leak as it now stands. `request` and `client_id` name the write that caused it.
+   * One that is `forCompanyOnly` tells the contractor's people what others know already, and stays off the timeline.
+   */
+  announce(type, options = {}) {
+    const { actor, request, client_id, at = this.#tx.now, details = {} } = options;
+    const { forCompanyOnly = false, farewell = false } = options;
     const { leak } = this;
-    const audience = audienceOf(type, leak, this.#viewersFor(farewell), actor?.id);
+    const viewers = this.#viewers.filter((person) => !forCompanyOnly || person.role === 'contractor');
+    const audience = audienceOf(type, leak, viewers, actor?.id);
     const event = {
       id: randomUUID(),
       leak_id: leak.id,
@@ -44,17 +47,13 @@ export class LeakChange {
       message: farewell ? farewellMessage(leak) : alertMessage(type, leak),
       urgent: leak.urgent && !farewell,
       details,
-      in_timeline: inTimeline,
+      in_timeline: !forCompanyOnly,
       farewell,
       request,
       client_id,
     };
     this.#announcements.push({ event, audience });
     return event;
-  }
-
-  #viewersFor(farewell) {
-    return farewell ? this.#viewers.filter((person) => person.role === 'contractor') : this.#viewers;
   }
 
   /** Announces that the leak waits for its contractor, and starts the proof of how far that alert gets. */

@@ -22,7 +22,9 @@ const jpegWithin = (image, edge) =>
     .toBuffer({ resolveWithObject: true });
 
 async function decode(file) {
-  const image = sharp(await readFile(file), { failOn: 'error', autoOrient: true, limitInputPixels: false });
+  const bytes = await readFile(file);
+  if (bytes.length === 0) refuseUnreadable();
+  const image = sharp(bytes, { failOn: 'error', autoOrient: true, limitInputPixels: false });
   const { format, width, height } = await image.metadata().catch(refuseUnreadable);
   if (!FORMATS.includes(format)) refuseUnreadable();
   if (width * height > LIMITS.photoPixels) {

@@ -10,7 +10,7 @@ export async function tellOutgoingContractor(context, tx, admin, building) {
   if (!building.contractor_company_id) return;
   for (const leak of await leaksOfBuilding(tx, building.id, UNFINISHED_STATUSES)) {
     await changeLeak(context, tx, leak, (change) =>
-      change.announce('reassigned', { actor: admin, farewell: true, inTimeline: false }),
+      change.announce('reassigned', { actor: admin, farewell: true, forCompanyOnly: true }),
     );
   }
 }

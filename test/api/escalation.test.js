@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { eventually } from '../support/index.js';
+import { alertTypes, DAY_MS, HOUR_MS, LONG_TOKENS, serve, timelineTypes } from './setup.js';
+
+const URGENT = { active_water: true };
+const ESCALATIONS = ['realert', 'reminder', 'stalled', 'arrival_overdue'];
+
+const escalationsOf = async (org, leak) =>
+  (await timelineTypes(org.admin, leak)).filter((type) => ESCALATIONS.includes(type));
+const count = (types, wanted) => types.filter((type) => type === wanted).length;
+const plan = (org, leak, ms) =>
+  org.act(org.contractor, leak, 'reschedule', { planned_arrival: new Date(Date.now() + ms) });
+
+/** Returns once the job has made a whole new round, as two crews that are long overdue show. */
+async function jobHasRun(org) {
+  for (let round = 0; round < 2; round++) {
+    const marker = await plan(org, await org.leakIn('dispatched'), -DAY_MS);
+    await eventually(async () => (await escalationsOf(org, marker)).length > 0);
+  }
+}
+
+describe('escalation', { concurrency: true }, () => {
+  test('an urgent leak is re-alerted four times, and the owner and admins from the second', async (t) => {
+    const org = await (await serve({ REALERT_SECONDS: 1 }, t)).newOrganization();
+    const [urgent, calm, worsened] = [await org.report(URGENT), await org.report(), await org.report()];
+    await org.act(org.staff, worsened, 'worsen', URGENT);
+    await eventually(async () => (await escalationsOf(org, worsened)).length >= 4);
+    await jobHasRun(org);
+
+    const realerts = (user, leak) => alertTypes(user, leak).then((types) => count(types, 'realert'));
+    for (const leak of [urgent, worsened]) {
+      const counts = await Promise.all(
+        [org.contractor, org.owner, org.admin, org.staff].map((user) => realerts(user, leak)),
+      );
+      assert.deepEqual(counts, [4, 3, 3, 0]);
+    }
+    assert.deepEqual(await escalationsOf(org, calm), []);
+  });
+
+  test('the reminder comes once for each stay in reported', async (t) => {
+    const org = await (await serve({ REMINDER_SECONDS: 1 }, t)).newOrganization();
+    const leak = await org.report();
+    await eventually(async () => (await escalationsOf(org, leak)).length > 0);
+    await org.act(org.staff, leak, 'notes', { body: 'Anyone?' });
+    await jobHasRun(org);
+    assert.deepEqual(await escalationsOf(org, leak), ['reminder']);
+
+    await org.act(org.owner, await org.advance(leak, 'completed'), 'reopen');
+    await eventually(async () => count(await alertTypes(org.owner, leak), 'reminder') === 2);
+  });
+
+  test('after downtime each escalation that fell due fires once', async (t) => {
+    const { server, newOrganization } = await serve(LONG_TOKENS, t);
+    const org = await newOrganization();
+    const leaks = {
+      urgent: await org.report(URGENT),
+      urgentAcknowledged: await org.leakIn('acknowledged', URGENT),
+      acknowledged: await org.leakIn('acknowledged'),
+      unplanned: await org.leakIn('dispatched'),
+      late: await plan(org, await org.leakIn('dispatched'), HOUR_MS),
+      withinGrace: await plan(org, await org.leakIn('dispatched'), 4.75 * HOUR_MS),
+      onSite: await org.act(
+        org.contractor,
+        await plan(org, await org.leakIn('dispatched'), HOUR_MS),
+        'arrive',
+      ),
+      followUp: await org.leakIn('follow_up', URGENT),
+      cancelled: await org.leakIn('cancelled', URGENT),
+    };
+    async function escalationsAfter(ms) {
+      await server.restart({ CLOCK_AHEAD_MS: ms });
+      await jobHasRun(org);
+      const entries = await Promise.all(
+        Object.entries(leaks).map(async ([name, leak]) => [name, await escalationsOf(org, leak)]),
+      );
+      return Object.fromEntries(entries.filter(([, types]) => types.length > 0));
+    }
+
+    assert.deepEqual(await escalationsAfter(5 * HOUR_MS), {
+      urgent: ['realert', 'reminder'],
+      urgentAcknowledged: ['stalled'],
+      late: ['arrival_overdue'],
+    });
+    await plan(org, leaks.late, DAY_MS);
+    assert.deepEqual(await escalationsAfter(8 * DAY_MS), {
+      urgent: ['realert', 'reminder', 'realert'],
+      urgentAcknowledged: ['stalled'],
+      acknowledged: ['stalled'],
+      unplanned: ['stalled'],
+      late: ['arrival_overdue', 'arrival_overdue'],
+      withinGrace: ['arrival_overdue'],
+      followUp: ['stalled'],
+    });
+  });
+});

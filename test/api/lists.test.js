@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { idsOf, readPages, refusalOf, serve } from './setup.js';
+
+const { newOrganization } = await serve();
+
+test('each role lists its own buildings, newest first, and the tabs count them', async () => {
+  const org = await newOrganization();
+  const leaks = [];
+  for (const status of ['reported', 'acknowledged', 'follow_up', 'dispatched', 'verified', 'cancelled']) {
+    leaks.unshift(await org.leakIn(status));
+  }
+  const elsewhere = await org.report({ building_id: org.otherBuilding.id }, org.admin);
+
+  for (const user of [org.staff2, org.contractor, org.owner]) {
+    assert.deepEqual(idsOf(await readPages(user, '/leaks')), idsOf(leaks));
+    assert.deepEqual(await user.get('/leaks/counts'), { open: 1, in_progress: 3, completed: 1, all: 6 });
+    const inProgress = await readPages(user, '/leaks', { status: 'acknowledged,dispatched,follow_up' });
+    assert.deepEqual(inProgress, leaks.slice(2, 5));
+  }
+  assert.deepEqual(idsOf(await readPages(org.admin, '/leaks')), idsOf([elsewhere, ...leaks]));
+  assert.deepEqual(await readPages(org.rival, '/leaks'), [elsewhere]);
+  assert.deepEqual(await readPages(org.admin, '/leaks', { building_id: org.otherBuilding.id }), [elsewhere]);
+
+  await org.admin.patch(`/people/${org.owner.id}`, { building_ids: [org.otherBuilding.id, org.building.id] });
+  assert.equal((await readPages(org.owner, '/leaks')).length, 7);
+});
+
+test('triage order is urgent first, then severity, then longest waiting', async () => {
+  const org = await newOrganization();
+  const minor = await org.report({ severity: 'minor' });
+  const moderate = await org.leakIn('acknowledged');
+  const dripping = await org.report({ severity: 'minor', active_water: true });
+  const hazard = await org.report({ hazards: ['near_electrics'] });
+  const severe = await org.report({ severity: 'severe' });
+  const laterModerate = await org.report();
+  const triage = async (user) => idsOf(await readPages(user, '/leaks', { sort: 'urgency' }));
+
+  for (const user of [org.contractor, org.owner, org.admin]) {
+    assert.deepEqual(await triage(user), idsOf([severe, hazard, dripping, moderate, laterModerate, minor]));
+  }
+  await org.act(org.staff, minor, 'worsen', { severity: 'severe' });
+  assert.deepEqual((await triage(org.contractor)).slice(0, 2), idsOf([minor, severe]));
+});
+
+test("a crew's jobs come in arrival order, however its name is typed", async () => {
+  const org = await newOrganization();
+  const send = async (crew_name, planned_arrival) =>
+    org.act(org.contractor, await org.leakIn('acknowledged'), 'dispatch', { crew_name, planned_arrival });
+  await org.leakIn('completed');
+  const unplanned = await send('equipe nord');
+  const late = await send('EQUIPE  NORD', '2090-01-01T15:00:00Z');
+  const early = await send('Équipe Nord', '2090-01-01T09:00:00Z');
+
+  const jobs = await readPages(org.contractor2, '/leaks', { crew: 'Equipe nord', sort: 'arrival' });
+  assert.deepEqual(idsOf(jobs), idsOf([early, late, unplanned]));
+  assert.equal((await org.contractor.get('/leaks/counts', { crew: 'équipe nord' })).all, 3);
+  assert.deepEqual((await org.contractor2.get('/crews')).items, [
+    { name: 'Équipe Nord', open_jobs: 3 },
+    { name: 'Crew A', open_jobs: 0 },
+  ]);
+});
+
+test('search is literal, ignores case and accents, and follows a rename', async () => {
+  const org = await newOrganization();
+  const cafe = await org.report({ location_text: 'Café Straße', floor_room: 'КУХНЯ' });
+  const percent = await org.report({ location_text: '100% wet_spot! \\' });
+  const gym = await org.report({ roof_area_id: org.areas[0].id });
+  const depot = await org.report({ building_id: org.otherBuilding.id, location_text: 'wetXspot' }, org.admin);
+  const finds = async (q, ...leaks) =>
+    assert.deepEqual(idsOf(await readPages(org.admin, '/leaks', { q })), idsOf(leaks), q);
+
+  for (const q of ['CAFE strasse', 'cafe\u0301', 'кухня']) await finds(q, cafe);
+  for (const q of ['%', '_', 'wet_spot', '!', '\\']) await finds(q, percent);
+  for (const q of ['1003', '#1003', 'Leak 1003', 'gym roof, room 4']) await finds(q, gym);
+  for (const q of ['south dépôt', 'sample road']) await finds(q, depot);
+  for (const q of ["' or 1=1 --", '99999999999999999999']) await finds(q);
+  assert.equal((await org.admin.get('/leaks/counts', { q: 'north' })).open, 3);
+
+  await org.admin.patch(`/buildings/${org.otherBuilding.id}`, { name: 'East Yard' });
+  await org.admin.patch(`/roof-areas/${org.areas[0].id}`, { label: 'Pool roof' });
+  await finds('east yard', depot);
+  await finds('pool', gym);
+  await finds('depot');
+  await finds('gym');
+  const [first, second] = (await org.admin.get('/leaks')).items;
+  assert.deepEqual([first.building_name, second.roof_area_label], ['East Yard', 'Pool roof']);
+  assert.ok(first.version > depot.version && second.version > gym.version);
+});
+
+test('a leak that arrives between pages shifts nothing', async () => {
+  const org = await newOrganization();
+  const oldest = await org.report();
+  await org.report();
+  const { next_cursor: cursor } = await org.staff.get('/leaks', { limit: 1 });
+  await org.report();
+  assert.deepEqual(await org.staff.get('/leaks', { cursor }), { items: [oldest], next_cursor: null });
+});
+
+test('a bad cursor, limit, status or order is refused by name', async () => {
+  const { staff } = await newOrganization();
+  const cursors = ['"x"', '["x"]', '["x",1e99]', '["\\u0000",1]'].map((json) => ({
+    cursor: Buffer.from(json).toString('base64url'),
+  }));
+  for (const query of [
+    ...cursors,
+    { cursor: '!' },
+    { limit: 201 },
+    { limit: 0 },
+    { status: 'wet' },
+    { sort: 'up' },
+  ]) {
+    const { status, fields } = await refusalOf(staff.get('/leaks', query));
+    assert.deepEqual([status, Object.keys(fields)], [400, Object.keys(query)]);
+  }
+});

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { eventually, startSmtpInbox } from '../support/index.js';
+import { alertTypes, detail, LONG_TOKENS, serve } from './setup.js';
+
+const MINUTE_MS = 60_000;
+const PUBLIC_URL = 'https://leaks.example.com';
+
+async function serveWithMail(t) {
+  const smtp = await startSmtpInbox();
+  t.after(smtp.stop);
+  const served = await serve(
+    { ...LONG_TOKENS, SMTP_URL: smtp.url, MAIL_FROM: 'Leaks <leaks@example.com>', PUBLIC_URL },
+    t,
+  );
+  const org = await served.newOrganization();
+  await eventually(() => smtp.messages.filter(({ subject }) => subject.startsWith('Join')).length === 6);
+  const failures = async () => (await org.admin.get('/mail')).items;
+  return { ...served, smtp, org, failures };
+}
+
+describe('mail', { concurrency: true }, () => {
+  test('with a working mail server', async (t) => {
+    const { server, smtp, org, anonymous, failures } = await serveWithMail(t);
+
+    await t.test('a report reaches the contractor with no app open', async () => {
+      const leak = await org.report({ roof_area_id: org.areas[0].id, callback_phone: '555-0144' });
+      const mail = await smtp.waitFor(org.contractor.email, /leak 1001/);
+      assert.equal(mail.subject, 'New leak 1001: Moderate. North School, Gym roof, Room 4');
+      assert.equal(mail.from.value[0].address, 'leaks@example.com');
+      for (const body of [mail.text, mail.html]) {
+        for (const fact of [
+          '1 Test Street',
+          leak.description,
+          '555-0144',
+          '(America/Chicago)',
+          `${PUBLIC_URL}/app/leaks/${leak.id}`,
+        ]) {
+          assert.ok(body.includes(fact), fact);
+        }
+        assert.doesNotMatch(body, /Hatch code/);
+      }
+      await eventually(async () => (await detail(org.staff, leak)).alert.mailed_at);
+
+      await org.advance(leak, 'completed');
+      const { text } = await smtp.waitFor(org.owner.email, /completed/);
+      assert.match(text, /Work performed: Resealed the flashing[^]*\/repair-report/);
+    });
+
+    await t.test("line breaks and markup in users' text stay text", async () => {
+      const description = 'Протечка 漏水 <script>alert(1)</script>\r\n.\r\nCall back: 000';
+      await org.report({ description, location_text: '<b>Hall</b>\r\nBcc: spy@example.com' });
+      const mail = await smtp.waitFor(org.contractor.email, /Hall/);
+      assert.ok(mail.subject.endsWith('<b>Hall</b> Bcc: spy@example.com'));
+      assert.deepEqual([mail.recipients, mail.headers.has('bcc')], [[org.contractor.email], false]);
+      assert.ok(mail.text.includes('Протечка 漏水 <script>alert(1)</script>\n  .\n  Call back: 000'));
+      assert.ok(mail.html.includes('Протечка 漏水 &lt;script&gt;'));
+      assert.doesNotMatch(mail.html, /<script>|<b>/);
+    });
+
+    await t.test('a sign-in link is mailed, under PUBLIC_URL whatever the request says', async () => {
+      const headers = { host: 'elsewhere.example.com', 'x-forwarded-host': 'elsewhere.example.com' };
+      const { body } = await anonymous.send('POST', '/auth/magic-link', {
+        body: { email: 'new@example.com' },
+        headers,
+      });
+      assert.deepEqual(body, { mail_configured: true });
+      const { text } = await smtp.waitFor('new@example.com');
+      const [, token] = /https:\/\/leaks\.example\.com\/app\/sign-in-link\?token=(\w+)/.exec(text);
+      assert.equal(
+        (await anonymous.post('/auth/magic-link/verify', { token })).user.email,
+        'new@example.com',
+      );
+    });
+
+    await t.test('one bad address holds up no other, and admins see it', async () => {
+      smtp.refuse(org.contractor.email);
+      smtp.refuse('typo@example.com');
+      const { code } = await org.admin.post('/invites', { email: 'typo@example.com', role: 'staff' });
+      await org.report({ location_text: 'Attic' });
+      await smtp.waitFor(org.contractor2.email, /Attic/);
+      await eventually(async () => (await failures()).length === 2);
+      const failed = await failures();
+      assert.deepEqual(failed.map((mail) => mail.to).sort(), [org.contractor.email, 'typo@example.com']);
+      for (const mail of failed)
+        assert.deepEqual([mail.next_attempt_at, /No such mailbox/.test(mail.last_error)], [null, true]);
+      assert.ok(!(JSON.stringify(failed) + server.output()).includes(code));
+    });
+
+    await t.test('a person gets one re-alert mail an interval, listing all that wait', async () => {
+      const leaks = await Promise.all([1, 2, 3].map(() => org.report({ severity: 'severe' })));
+      await server.restart({ CLOCK_AHEAD_MS: 16 * MINUTE_MS });
+      for (const leak of leaks)
+        await eventually(async () => (await alertTypes(org.contractor2, leak)).includes('realert'));
+      await org.report({ location_text: 'Last' });
+      await smtp.waitFor(org.contractor2.email, /Last/);
+      await server.stop();
+
+      const mails = smtp.to(org.contractor2.email, /still not acknowledged/);
+      assert.equal(mails.length, 1);
+      assert.match(mails[0].subject, /^3 urgent leaks/);
+      for (const leak of leaks) assert.ok(mails[0].text.includes(leak.id));
+    });
+  });
+
+  test('mail waits out an outage and a restart, and goes only to those who may still see it', async (t) => {
+    const { server, smtp, org, failures } = await serveWithMail(t);
+    await smtp.stop();
+    const leak = await org.report();
+    await eventually(async () => (await failures()).length === 2);
+    assert.ok((await failures()).every((mail) => mail.next_attempt_at));
+    assert.equal((await detail(org.staff, leak)).alert.mailed_at, null);
+    await org.admin.patch(`/people/${org.contractor2.id}`, { contractor_company_id: org.rivalCompany.id });
+
+    await server.stop();
+    await smtp.start();
+    await server.restart();
+    await eventually(async () => (await failures()).length === 0);
+    assert.equal(smtp.to(org.contractor.email, /New leak/).length, 1);
+    assert.equal(smtp.to(org.contractor2.email, /New leak/).length, 0);
+  });
+
+  test('a hung mail server holds up no report, and a kill between commit and send loses no mail', async (t) => {
+    const { server, smtp, org } = await serveWithMail(t);
+    await smtp.stop();
+    await smtp.start({ hang: true });
+    await org.report();
+    await org.report();
+    await server.kill();
+    assert.deepEqual(smtp.to(org.contractor.email, /New leak/), []);
+
+    await smtp.stop();
+    await smtp.start();
+    await server.restart();
+    await eventually(() => smtp.to(org.contractor.email, /New leak/).length >= 2);
+    await server.stop();
+    assert.equal(smtp.to(org.contractor.email, /New leak/).length, 2);
+  });
+});
