@@ -1,8 +1,10 @@
-import { DefaultTheme } from '@react-navigation/native';
 import { color, fontSize } from '../styles/tokens';
 
+const font = (fontWeight) => ({ fontFamily: 'System', fontWeight });
+
 export const THEME = {
-  ...DefaultTheme,
+  dark: false,
+  fonts: { regular: font('400'), medium: font('500'), bold: font('700'), heavy: font('700') },
   colors: {
     primary: color.blue,
     background: color.page,

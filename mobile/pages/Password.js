@@ -1,5 +1,6 @@
 import { LIMITS } from '../../domain/limits.js';
 import { passwordChangeSchema } from '../../domain/schemas/accounts.js';
+import { Credentials } from '../components/form/Credentials';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
 import { useDialog } from '../components/modal/dialogContext';
@@ -24,23 +25,26 @@ export function Password({ navigation }) {
       onSubmit={submit}
       mayLeave
     >
-      {user.has_password ? (
-        <TextField
-          name="current_password"
-          label="Current password"
-          kind="password"
-          hint="Forgotten it? Sign in with a mailed link, and then leave this empty."
-        />
-      ) : (
+      {!user.has_password && (
         <Notice message="You are signed in, and have no password. Set one, or go back and keep using mailed links." />
       )}
-      <TextField
-        name="new_password"
-        label="New password"
-        kind="newPassword"
-        hint={`${LIMITS.passwordMin} characters or more.`}
-        submits
-      />
+      <Credentials>
+        {user.needs_current_password && (
+          <TextField
+            name="current_password"
+            label="Current password"
+            kind="password"
+            hint="Forgotten it? Sign out, and sign in with a mailed link."
+          />
+        )}
+        <TextField
+          name="new_password"
+          label="New password"
+          kind="newPassword"
+          hint={`${LIMITS.passwordMin} characters or more.`}
+          submits
+        />
+      </Credentials>
     </FormScreen>
   );
 }

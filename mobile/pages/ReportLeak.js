@@ -53,6 +53,7 @@ function ReportForm({ buildings, link, navigation }) {
         />
       )}
       <PlaceFields buildings={buildings} />
+      <SameLeakField onChosen={prepare} />
       <SeverityField />
       <ActiveWaterField />
       <TextField
@@ -62,7 +63,6 @@ function ReportForm({ buildings, link, navigation }) {
         placeholder="What do you see? One sentence is enough."
       />
       <PhotoField picker={picker} kind="report" label="Photos" optional />
-      <SameLeakField onChosen={prepare} />
       <HazardsField />
       <TextField name="floor_room" label="Floor or room" optional />
       <TextField name="callback_phone" label="Call-back number" kind="phone" optional />

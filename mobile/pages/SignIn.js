@@ -1,4 +1,5 @@
 import { magicLinkSchema, signInSchema } from '../../domain/schemas/accounts.js';
+import { Credentials } from '../components/form/Credentials';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
 import { useDialog } from '../components/modal/dialogContext';
@@ -31,8 +32,10 @@ export function SignIn({ navigation }) {
   return (
     <FormScreen form={form} submitLabel="Sign in" onSubmit={signIn} mayLeave>
       <EmptyState icon="water" tone="blue" title="Roof Leak" message="Report a leak. Get a roofer." />
-      <TextField name="email" label="Email" kind="email" />
-      <TextField name="password" label="Password" kind="password" submits />
+      <Credentials>
+        <TextField name="email" label="Email" kind="email" />
+        <TextField name="password" label="Password" kind="password" submits />
+      </Credentials>
       <Button kind="link" label="Email me a sign-in link" onPress={mailLink} />
       <Button label="New here? Sign up" onPress={() => navigation.navigate('SignUp')} />
       {canChooseServer && (

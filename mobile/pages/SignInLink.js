@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { magicLinkProofSchema } from '../../domain/schemas/accounts.js';
+import { Credentials } from '../components/form/Credentials';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
 import { Button } from '../components/ui/Button';
@@ -40,14 +41,16 @@ export function SignInLink({ route }) {
     >
       <EmptyState icon="mail-open-outline" tone="blue" title="Sign in" message={`as ${email}`} />
       {asks_password && (
-        <TextField
-          name="password"
-          label="Password"
-          kind="password"
-          optional
-          submits
-          hint="Enter it this once to keep it. If you have forgotten it, leave this empty: it stops working, other devices are signed out, and you can set a new one."
-        />
+        <Credentials>
+          <TextField
+            name="password"
+            label="Password"
+            kind="password"
+            optional
+            submits
+            hint="Enter it this once to keep it. If you have forgotten it, leave this empty: it stops working, other devices are signed out, and you can set a new one."
+          />
+        </Credentials>
       )}
       {link.openInPhoneApp && <Button label="Open in the phone app instead" onPress={link.openInPhoneApp} />}
     </FormScreen>

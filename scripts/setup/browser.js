@@ -11,7 +11,7 @@ const INSTALLED_AT = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-export function findBrowser() {
+function findBrowser() {
   const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
     COMMANDS.map((command) => path.join(folder, command)),
   );
@@ -35,3 +35,5 @@ export async function ensureBrowser() {
     ),
   );
 }
+
+export const launchOptions = () => ({ executablePath: findBrowser(), args: ['--disable-quic'] });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSetupSteps } from '../../hooks/useSetupSteps';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -26,6 +27,13 @@ export function SetupChecklist() {
           onPress={() => navigation.navigate(...step.screen)}
         />
       ))}
+      {!steps.some((step) => step.done) && (
+        <Button
+          kind="link"
+          label="Were you invited? Enter invite code"
+          onPress={() => navigation.navigate('Join')}
+        />
+      )}
     </Card>
   );
 }

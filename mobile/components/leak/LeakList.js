@@ -7,6 +7,7 @@ import { useSelection } from '../../hooks/useSelection';
 import { useUser } from '../../hooks/useSession';
 import { useUnsentWork } from '../../hooks/useUnsentWork';
 import { nextStep } from '../../utils/leakActions';
+import { FailedMailNotice } from '../admin/FailedMailNotice';
 import { SetupChecklist } from '../admin/SetupChecklist';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -70,6 +71,7 @@ export function LeakList({ openId, onOpen }) {
   const header = (
     <>
       {user.role === 'admin' && <SetupChecklist />}
+      {user.role === 'admin' && <FailedMailNotice />}
       <DraftList drafts={drafts} onOpen={openDraft} onDiscard={discardDraft} />
       {home.canSearch && (
         <SearchBox label="Search number, building or place" value={home.search} onChange={home.setSearch} />

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useReadWhileInView } from '../../hooks/useAlerts';
 import { useDocuments } from '../../hooks/useDocuments';
-import { useLeakActions } from '../../hooks/useLeakActions';
 import { useUser } from '../../hooks/useSession';
 import { shared } from '../../styles/shared';
-import { actionLabel, nextStep, offeredActions } from '../../utils/leakActions';
+import { nextStep, offeredActions } from '../../utils/leakActions';
 import { crewFacts, progressFacts } from '../../utils/leakFacts';
 import { formatTime } from '../../utils/time';
 import { Button } from '../ui/Button';
 import { Facts } from '../ui/Facts';
 import { Screen } from '../ui/Screen';
 import { Waiting } from '../ui/Waiting';
+import { ActionButton, ActionButtons } from './ActionButtons';
 import { AlertProof } from './AlertProof';
 import { LeakHeading } from './LeakHeading';
 import { Notes, Repairs, Timeline } from './LeakRecord';
@@ -23,28 +22,22 @@ export function LeakView({ query }) {
   const leak = query.data;
   const user = useUser();
   const navigation = useNavigation();
-  const { start } = useLeakActions();
   const { shareJobSheet } = useDocuments();
   useReadWhileInView(leak);
 
   const hasDetails = Boolean(leak.timeline);
   const isContractor = user.role === 'contractor';
   const step = nextStep(user, leak);
-  const button = (action, props) => (
-    <Button
-      key={action}
-      label={actionLabel(action, [leak])}
-      onPress={() => start(action, [leak])}
-      {...props}
-    />
-  );
+  const others = offeredActions(user, leak).filter((action) => action !== step);
+  // A contractor reads the details first, so only the actions that move the job on stand above them.
+  const comesLater = (action) => isContractor && ['worsen', 'notes'].includes(action);
 
   return (
-    <Screen footer={step && button(step, { kind: 'main' })}>
+    <Screen footer={step && <ActionButton key={step} action={step} leak={leak} kind="main" />}>
       <LeakHeading leak={leak}>
-        <Facts facts={[...progressFacts(leak, formatTime), ...crewFacts(leak, formatTime)]} />
+        <Facts facts={[...crewFacts(leak, formatTime), ...progressFacts(leak, formatTime)]} />
       </LeakHeading>
-      <View style={shared.wrap}>
+      <ActionButtons leak={leak} actions={others.filter((action) => !comesLater(action))}>
         {leak.repairs?.length > 0 && (
           <Button
             label="Repair report"
@@ -52,15 +45,7 @@ export function LeakView({ query }) {
             style={shared.grow}
           />
         )}
-        {offeredActions(user, leak)
-          .filter((action) => action !== step)
-          .map((action) =>
-            button(action, { style: shared.grow, tone: action === 'cancel' ? 'red' : 'blue' }),
-          )}
-        {isContractor && hasDetails && isLive(leak) && (
-          <Button label="Share job sheet" onPress={() => shareJobSheet(leak)} style={shared.grow} />
-        )}
-      </View>
+      </ActionButtons>
       {hasDetails && !isContractor && isLive(leak) && <AlertProof leak={leak} />}
       <WhereAndWhat leak={leak} />
       {hasDetails ? (
@@ -72,11 +57,16 @@ export function LeakView({ query }) {
           />
           <Repairs leak={leak} />
           <Notes notes={leak.notes} />
-          <Timeline entries={leak.timeline} />
         </>
       ) : (
         <Waiting queries={[{ ...query, data: undefined }]} />
       )}
+      <ActionButtons leak={leak} actions={others.filter(comesLater)}>
+        {isContractor && hasDetails && isLive(leak) && (
+          <Button label="Share job sheet" onPress={() => shareJobSheet(leak)} style={shared.grow} />
+        )}
+      </ActionButtons>
+      {hasDetails && <Timeline entries={leak.timeline} />}
     </Screen>
   );
 }

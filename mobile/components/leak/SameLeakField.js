@@ -10,7 +10,7 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
-const SHOWN_AT_FIRST = 2;
+const SHOWN_AT_FIRST = 1;
 
 /** The building's open leaks. Ticking one sends the report as an update to it. */
 export function SameLeakField({ onChosen }) {

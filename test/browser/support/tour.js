@@ -1,0 +1,48 @@
+/** Every screen that an address opens, as `[role, name, path]`, on the demo's sample data. */
+export const tourOf = ({ people, leaks: { urgent, dispatched, completed } }) => [
+  [null, 'sign-in', 'sign-in'],
+  [null, 'sign-up', 'sign-up'],
+  ['staff', 'staff-home', ''],
+  ['staff', 'report', `report?building=${urgent.building_id}&area=${urgent.roof_area_id}`],
+  ['staff', 'staff-leak', `leaks/${urgent.id}`],
+  ['staff', 'staff-dispatched', `leaks/${dispatched.id}`],
+  ['staff', 'worse', `leaks/${dispatched.id}/worse`],
+  ['staff', 'note', `leaks/${urgent.id}/note`],
+  ['staff', 'cancel', `leaks/${urgent.id}/cancel`],
+  ['staff', 'settings', 'settings'],
+  ['staff', 'profile', 'settings/profile'],
+  ['staff', 'password', 'settings/password'],
+  ['contractor', 'triage', ''],
+  ['contractor', 'inbox', 'inbox'],
+  ['contractor', 'contractor-leak', `leaks/${urgent.id}`],
+  ['contractor', 'dispatch', `dispatch/${urgent.id}`],
+  ['contractor', 'reschedule', `reschedule/${dispatched.id}`],
+  ['contractor', 'repair', `leaks/${dispatched.id}/repair`],
+  ['contractor', 'complete', `leaks/${dispatched.id}/complete`],
+  ['owner', 'repair-report', `leaks/${completed.id}/repair-report`],
+  ['owner', 'reopen', `leaks/${completed.id}/reopen`],
+  ['owner', 'history', 'history'],
+  ['admin', 'manage', 'manage'],
+  ['admin', 'buildings', 'buildings'],
+  ['admin', 'building', `buildings/${urgent.building_id}`],
+  ['admin', 'building-form', `edit-building/${urgent.building_id}`],
+  ['admin', 'roof-area', `buildings/${urgent.building_id}/roof-area?area=${urgent.roof_area_id}`],
+  ['admin', 'companies', 'companies'],
+  ['admin', 'company', 'edit-company'],
+  ['admin', 'people', 'people'],
+  ['admin', 'person', `people/${people.staff.id}`],
+  ['admin', 'invite', 'invite?role=staff'],
+  ['admin', 'mail', 'mail'],
+  ['admin', 'join', 'join'],
+];
+
+/** Doubles every text, as a phone's largest text setting does. The tab bar and icons keep their size there too. */
+export const doubleText = (page) =>
+  page.evaluate(() => {
+    const texts = [...document.querySelectorAll('[dir], span, input, textarea')].filter(
+      (element) =>
+        !element.closest('a[role=tab], h1') && !/ionicons/i.test(getComputedStyle(element).fontFamily),
+    );
+    const sizes = texts.map((element) => parseFloat(getComputedStyle(element).fontSize));
+    texts.forEach((element, index) => (element.style.fontSize = `${sizes[index] * 2}px`));
+  });
