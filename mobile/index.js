@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import './utils/configureZod';
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { replaySavedAccount } from './database/replay';

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { draftsOf, readDrafts } from '../database/drafts';
+import { draftsOf, removeSpentDrafts } from '../database/drafts';
 import { enqueue, queueOf, readQueue } from '../database/queue';
 import { refusalsOf } from '../database/refusals';
 import { releasePhotos } from '../database/unsentPhotos';
@@ -19,15 +19,12 @@ export const isUnsentWorkKey = (account, key) =>
   [queueOf, draftsOf, refusalsOf].some((records) => records(account).owns(key));
 
 export async function readUnsentWork(account) {
-  const [queue, drafts, refusals] = await Promise.all([
-    readQueue(account),
-    readDrafts(account),
-    refusalsOf(account).all(),
-  ]);
-  // Left behind by an app that was ended between queueing a draft and removing it.
-  const isQueued = (draft) => queue.some((item) => item.client_id === draft.client_id);
-  for (const draft of drafts.filter(isQueued)) await draftsOf(account).remove(draft.id);
-  return { queue, refusals, drafts: drafts.filter((draft) => !isQueued(draft)) };
+  const queue = await readQueue(account);
+  return {
+    queue,
+    drafts: await removeSpentDrafts(account, queue),
+    refusals: await refusalsOf(account).all(),
+  };
 }
 
 export const showUnsent =

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { v5 as derivedId } from 'uuid';
 import { discardDraft, queueWrites, showUnsent } from '../context/unsentSlice';
 import { createDraftKeeper } from '../database/draftKeeper';
+import { writeIdOf } from '../database/drafts';
 import { useSchemaForm } from './useSchemaForm';
 import { useAccount } from './useSession';
 
@@ -42,12 +42,6 @@ export function useQueuedForm({ schema, blank, about, draftId, fits = () => true
     };
   }, [autosave, form, save, dispatch]);
 
-  // The report keeps the draft's own id, by which its receipt finds it. One form can also make many writes.
-  const identified = (write, clientId) => ({
-    ...write,
-    client_id: write.leak_id ? derivedId(write.action + write.leak_id, clientId) : clientId,
-  });
-
   return {
     form,
     autosave,
@@ -59,7 +53,7 @@ export function useQueuedForm({ schema, blank, about, draftId, fits = () => true
       keeper.close(({ id, client_id }) =>
         dispatch(
           queueWrites(
-            writes.map((write) => identified(write, client_id)),
+            writes.map((write) => ({ ...write, client_id: writeIdOf(write, client_id) })),
             id,
           ),
         ),

@@ -16,7 +16,7 @@ import { HEADER_OPTIONS } from './theme';
 const Tab = createBottomTabNavigator();
 
 export const TAB_PATHS = {
-  Leaks: '',
+  Leaks: 'leaks',
   Inbox: 'inbox',
   History: 'history',
   Manage: 'manage',

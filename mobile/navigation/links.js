@@ -44,19 +44,21 @@ export function createLinks() {
       : undefined;
   }
 
-  /** The `linking` and `initialState` props for one session's NavigationContainer. */
+  /** The props for one session's NavigationContainer. */
   return function forSession(session) {
     const names = screensFor(session);
     const initialState = previous ? carriedOver(session, names) : undefined;
     previous = session;
+    let readsAddresses = !initialState;
     return {
       initialState,
+      onReady: () => (readsAddresses = true),
       linking: {
         // Only our own scheme and server: a link to any other is not opened.
         prefixes: [APP_SCHEME, session.server].filter(Boolean),
         config: CONFIG,
-        getInitialURL: () => (initialState ? null : getInitialURL()),
-        getStateFromPath: (path) => stateFromPath(session, names, path),
+        getInitialURL,
+        getStateFromPath: (path) => (readsAddresses ? stateFromPath(session, names, path) : undefined),
       },
     };
   };

@@ -28,7 +28,7 @@ export function Password({ navigation }) {
       {!user.has_password && (
         <Notice message="You are signed in, and have no password. Set one, or go back and keep using mailed links." />
       )}
-      <Credentials>
+      <Credentials email={user.email}>
         {user.needs_current_password && (
           <TextField
             name="current_password"

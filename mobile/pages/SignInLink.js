@@ -41,7 +41,7 @@ export function SignInLink({ route }) {
     >
       <EmptyState icon="mail-open-outline" tone="blue" title="Sign in" message={`as ${email}`} />
       {asks_password && (
-        <Credentials>
+        <Credentials email={email}>
           <TextField
             name="password"
             label="Password"

@@ -7,7 +7,7 @@ const page = (title, body) => String(html`<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${title}</title>
 <style>
   @page { margin: 14mm; }
-  body { margin: 0; font: 11pt/1.35 system-ui, Roboto, sans-serif; color: ${color.ink}; overflow-wrap: anywhere; }
+  body { margin: 0; font: 11pt/1.35 system-ui, Roboto, sans-serif; color: ${color.ink}; overflow-wrap: anywhere; orphans: 1; widows: 1; }
   h1 { margin: 0; font-size: 20pt; }
   h2 { margin: 12pt 0 4pt; font-size: 13pt; color: ${color.blue}; border-bottom: 1px solid ${color.border}; break-after: avoid; }
   p { margin: 0 0 6pt; }

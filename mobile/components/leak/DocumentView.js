@@ -11,15 +11,15 @@ import { Touchable } from '../ui/Touchable';
 /** A document from leakDocuments.js on screen. Photos are whole and in a grid, so that an image of it shows them all. */
 export function DocumentView({ ref, document: { title, subtitle, sections }, uriOf, onOpenPhoto }) {
   return (
-    <View ref={ref} collapsable={false} style={styles.document}>
-      <Card>
+    <View ref={ref} testID="document" collapsable={false} style={styles.document}>
+      <Card style={styles.card}>
         <Text role="heading" aria-level={2} size="title" bold>
           {title}
         </Text>
         <Text>{subtitle}</Text>
       </Card>
       {sections.map(({ title: heading, text, facts = [], photos = [] }) => (
-        <Card key={heading} title={heading}>
+        <Card key={heading} title={heading} style={styles.card}>
           {text && <Text selectable>{text}</Text>}
           <Facts facts={facts} />
           {photos.length > 0 && (
@@ -33,7 +33,7 @@ export function DocumentView({ ref, document: { title, subtitle, sections }, uri
                 >
                   <Image
                     source={uriOf(photo)}
-                    alt=""
+                    accessibilityLabel="Photo"
                     loading="eager"
                     cachePolicy="memory"
                     style={[styles.photo, { aspectRatio: photo.width / photo.height }]}
@@ -53,6 +53,8 @@ export function DocumentView({ ref, document: { title, subtitle, sections }, uri
 
 const styles = StyleSheet.create({
   document: { gap: space.md, margin: -space.md, padding: space.md, backgroundColor: color.page },
+  // A browser's capture draws shadows as grey blocks.
+  card: { boxShadow: 'none', borderWidth: 1, borderColor: color.divider },
   grid: { alignItems: 'flex-start', columnGap: 0, rowGap: space.sm },
   cell: { width: '48.5%' },
   photo: { width: '100%', backgroundColor: tint.muted },

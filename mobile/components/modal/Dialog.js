@@ -15,7 +15,7 @@ export function Dialog({ title, yes = 'OK', no, onAnswer, children }) {
             </Text>
             {children}
           </ScrollView>
-          <Button kind="main" label={yes} onPress={() => onAnswer(true)} />
+          {yes && <Button kind="main" label={yes} onPress={() => onAnswer(true)} />}
           {no && <Button label={no} onPress={() => onAnswer(false)} />}
         </View>
       </View>

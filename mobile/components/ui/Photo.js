@@ -10,7 +10,12 @@ export function Photo({ photo, side }) {
   return (
     <View style={[styles.frame, { width: side, height: side }]}>
       {uri ? (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel="Photo"
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name={uri === null ? 'cloud-offline-outline' : 'image-outline'} tone="muted" />
       )}

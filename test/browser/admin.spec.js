@@ -1,0 +1,92 @@
+import { startSmtpInbox } from '../support/index.js';
+import { expect, test } from './support/fixtures.js';
+import { banner, button, checkbox, choose, fill, pick, press, row, sees, seesNo } from './support/steps.js';
+
+test.use({ requestsFail: true });
+
+test('changing a building’s contractor says how many leaks move, and moves them on both screens', async ({
+  org,
+  open,
+}) => {
+  const leak = await org.leakIn('dispatched');
+  await org.leakIn('verified');
+  const [admin, before, after] = await Promise.all([
+    open(org.admin, { path: 'buildings' }),
+    open(org.contractor, { path: `leaks/${leak.id}` }),
+    open(org.rival),
+  ]);
+  await sees(before, 'Hatch code 4321');
+  await press(admin, /^North School/);
+  await press(admin, 'Edit building');
+  await pick(admin, 'Contractor company', 'Rival Roofing');
+  await press(admin, 'Save building');
+  await sees(admin, 'This moves 1 unfinished leak');
+  await press(admin, 'Change contractor');
+
+  await expect(row(after, leak)).toContainText('Reported');
+  await expect(banner(before)).toContainText('no longer assigned to your company');
+  await sees(before, 'Not available');
+  expect(await before.evaluate(() => JSON.stringify(localStorage))).not.toContain('Hatch code');
+});
+
+test('roof facts and a company’s details are edited', async ({ org, open }) => {
+  const admin = await open(org.admin, { path: `buildings/${org.building.id}` });
+  await press(admin, 'Gym roof');
+  await fill(admin, { 'Roof system': 'EPDM', 'Install year': ' 2015 ', 'Warranty ends': '2035-06-30' });
+  await press(admin, 'Save roof area');
+  await sees(admin, 'EPDM · 2015 · Jun 30, 2035');
+
+  const other = await open(org.admin, { path: 'companies' });
+  await press(other, /^Main Roofing/);
+  await fill(other, { 'Dispatch email': 'Dispatch@Example.com' });
+  await press(other, 'Save company');
+  await sees(other, '555-0100 · dispatch@example.com');
+});
+
+test('an invite is withdrawn, and a change of access, role or standing takes effect at once', async ({
+  org,
+  open,
+}) => {
+  await org.admin.post('/invites', { email: 'late@example.com', role: 'owner' });
+  await org.report({ building_id: org.otherBuilding.id }, org.admin);
+  const [admin, staff] = await Promise.all([open(org.admin, { path: 'people' }), open(org.staff)]);
+  await press(admin, 'Withdraw the invite for late@example.com');
+  await press(admin, 'Withdraw');
+  await seesNo(admin, 'late@example.com');
+
+  await press(admin, /^Staff One/);
+  await checkbox(admin, 'South Depot').click();
+  await press(admin, 'Save role and access');
+  await sees(staff, 'South Depot');
+
+  await press(admin, /^Staff One/);
+  await choose(admin, /^Contractor/);
+  await press(admin, 'Save role and access');
+  await sees(admin, 'A contractor needs a company');
+  await pick(admin, 'Contractor company', 'Main Roofing');
+  await press(admin, 'Save role and access');
+  await expect(button(staff, 'Log a leak')).toBeVisible();
+  await seesNo(staff, 'South Depot');
+
+  await press(admin, /^Staff One/);
+  await press(admin, 'Deactivate');
+  await admin.getByRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
+  await sees(staff, 'Email me a sign-in link');
+  await press(admin, 'Reactivate');
+  await sees(admin, 'Active');
+});
+
+test('admins see that mail is not set up, and later that some failed', async ({ server, org, open }) => {
+  const admin = await open(org.admin, { path: 'manage' });
+  await sees(admin, /^Not set up/);
+  const smtp = await startSmtpInbox();
+  smtp.refuse(org.contractor.email);
+  await server.restart({ SMTP_URL: smtp.url, MAIL_FROM: 'leaks@example.com' });
+  await org.report();
+  await expect.poll(async () => (await org.admin.get('/mail')).items).toHaveLength(1);
+  await admin.goto(server.url);
+  await press(admin, 'See failed mail');
+  await sees(admin, org.contractor.email);
+  await sees(admin, /No such mailbox/);
+  await smtp.stop();
+});

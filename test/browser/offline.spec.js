@@ -1,0 +1,250 @@
+import { makeJpeg } from '../support/index.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  addPhotos,
+  banner,
+  button,
+  choose,
+  fill,
+  loadedPhotos,
+  press,
+  recordRepair,
+  row,
+  sees,
+  seesNo,
+  showTab,
+  signIn,
+  startReport,
+  text,
+  untilCached,
+  untilInstalled,
+  visit,
+} from './support/steps.js';
+
+test.use({ requestsFail: true });
+
+const descriptionsOf = async (org) =>
+  (await org.admin.get('/leaks')).items.map((leak) => leak.description).sort();
+
+const photosOnDevice = (page, folder) =>
+  page.evaluate(async (name) => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    if (!(await indexedDB.databases()).some((database) => database.name === name)) return 0;
+    const database = await resultOf(indexedDB.open(name));
+    const keys = await resultOf(database.transaction('files').objectStore('files').getAllKeys());
+    return keys.filter(([part]) => part === 'bytes').length;
+  }, `roofleak-${folder}`);
+
+async function goOffline(page) {
+  await untilInstalled(page);
+  await untilCached(page, 'buildings');
+  await page.context().setOffline(true);
+}
+
+async function queueReport(page, description) {
+  await startReport(page, { description });
+  await addPhotos(page, 1);
+  await press(page, 'Send report');
+  await press(page, 'Done');
+}
+
+test.describe(() => {
+  test.use({ settings: { ACCESS_TOKEN_SECONDS: 20 } });
+
+  test('the page opens offline with an expired token, on its lists, opened leaks and open-leak hints', async ({
+    org,
+    open,
+  }) => {
+    const leak = await org.report();
+    const staff = await open(org.staff, { path: `leaks/${leak.id}` });
+    await untilCached(staff, `leak("${leak.id}")`);
+    await goOffline(staff);
+    org.staff.accessToken = await staff.evaluate(
+      () => JSON.parse(localStorage['roofleak.tokens']).access_token,
+    );
+    await expect.poll(async () => (await org.staff.send('GET', '/me')).status, { timeout: 60_000 }).toBe(401);
+
+    await staff.reload();
+    await sees(staff, /^Offline/);
+    await sees(staff, 'Hatch code 4321');
+    await visit(staff, '');
+    await expect(row(staff, leak)).toBeVisible();
+    await startReport(staff);
+    await sees(staff, 'Leak 1001: Room 4');
+    await press(staff, 'Send report');
+    await staff.context().setOffline(false);
+    await sees(staff, 'Leak 1002 is reported');
+    await seesNo(staff, /^Offline/);
+  });
+});
+
+test('two tabs neither lose nor double each other’s work, and sent photos leave the device', async ({
+  org,
+  open,
+}) => {
+  const first = await open(org.staff);
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await goOffline(first);
+  await queueReport(first, 'From the first tab');
+  await queueReport(second, 'From the second tab');
+  await expect(text(first, 'Pending upload')).toHaveCount(2);
+  expect(await photosOnDevice(first, 'unsent-photos')).toBe(2);
+
+  await first.context().setOffline(false);
+  for (const tab of [first, second]) {
+    await expect(button(tab, /^Leak \d+ ·/)).toHaveCount(2);
+    await expect(button(tab, 'Retry now')).toHaveCount(0);
+    await expect(tab.getByRole('dialog')).toBeHidden();
+  }
+  expect(await descriptionsOf(org)).toEqual(['From the first tab', 'From the second tab']);
+  for (const { id } of (await org.admin.get('/leaks')).items)
+    expect((await org.admin.get(`/leaks/${id}`)).photos).toHaveLength(1);
+  expect(await photosOnDevice(first, 'unsent-photos')).toBe(0);
+});
+
+test('signing out warns of unsent work, which then waits for that user alone', async ({ org, open }) => {
+  const page = await open(org.staff);
+  await goOffline(page);
+  await queueReport(page, 'Left behind');
+  await showTab(page, 'Settings');
+  await press(page, 'Sign out');
+  await sees(page, 'You have 1 unsent item');
+  await press(page, 'Sign out anyway');
+  await sees(page, 'Email me a sign-in link');
+  expect(
+    await page.evaluate(() => Object.keys(localStorage).filter((key) => /\/cache\/|tokens/.test(key))),
+  ).toEqual([]);
+
+  await page.context().setOffline(false);
+  await signIn(page, org.staff2.email);
+  await sees(page, 'No leaks reported yet');
+  await showTab(page, 'Settings');
+  await press(page, 'Sign out');
+  expect(await descriptionsOf(org)).toEqual([]);
+  await signIn(page, org.staff.email);
+  await expect
+    .poll(async () => (await org.admin.get('/leaks')).items)
+    .toMatchObject([{ description: 'Left behind', reported_by: org.staff.id }]);
+});
+
+test('a refused report comes back as a draft, photo and all', async ({ org, open }) => {
+  const staff = await open(org.staff);
+  const giveAccess = (building_ids) => org.admin.patch(`/people/${org.staff.id}`, { building_ids });
+  await goOffline(staff);
+  await queueReport(staff, 'Refused at first');
+  await giveAccess([]);
+  await staff.context().setOffline(false);
+  await sees(staff, /kept as a draft/);
+  await press(staff, 'OK');
+
+  await giveAccess([org.building.id]);
+  await press(staff, 'Open draft');
+  await press(staff, 'Send report');
+  await sees(staff, 'Leak 1001 is reported');
+  await expect
+    .poll(async () => (await org.admin.get('/leaks')).items)
+    .toMatchObject([{ description: 'Refused at first', thumbnail_id: expect.any(String) }]);
+});
+
+test('full storage is said at once, and the report is not shown as saved', async ({ org, open }) => {
+  const staff = await open(org.staff);
+  await goOffline(staff);
+  await staff.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (key.includes('/cache/')) localStorage.removeItem(key);
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch {
+        // That much did not fit: the next round tries half.
+      }
+    }
+  });
+  await startReport(staff);
+  await sees(staff, /no storage left/);
+  await press(staff, 'Send report');
+  await sees(staff, /no storage left/);
+  await seesNo(staff, 'Pending upload');
+  await staff.evaluate(() => localStorage.removeItem('filler'));
+  await press(staff, 'Send report');
+  await sees(staff, 'Pending upload');
+});
+
+test('on a 400 kbit/s link the contractor is alerted before the first of six photos lands', async ({
+  org,
+  open,
+}) => {
+  const [staff, contractor] = await Promise.all([open(org.staff), open(org.contractor)]);
+  await startReport(staff);
+  await addPhotos(staff, Array(6).fill(await makeJpeg({ width: 1600, height: 1200, noisy: true })));
+  const link = await staff.context().newCDPSession(staff);
+  await link.send('Network.enable');
+  await link.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 100,
+    downloadThroughput: 50_000,
+    uploadThroughput: 50_000,
+  });
+  await press(staff, 'Send report');
+
+  await expect(banner(contractor)).toContainText('New leak 1001');
+  const [{ id }] = (await org.admin.get('/leaks')).items;
+  expect(await org.admin.get(`/leaks/${id}`)).toMatchObject({ photos: [], photos_to_come: 6 });
+  await row(contractor, { number: 1001 }).click();
+  await sees(contractor, /photos still to come/);
+  await expect(text(staff, '1 of 6 photos sent')).toBeVisible({ timeout: 60_000 });
+});
+
+test('a crew opens a job it never saw with no signal, and finishes it there', async ({ org, open }) => {
+  const leak = await org.leakIn('dispatched');
+  await org.staff.upload(leak.id, await makeJpeg({ width: 1200, height: 900 }));
+  const crew = await open(org.contractor);
+  await expect.poll(() => photosOnDevice(crew, 'cached-photos')).toBe(2);
+  await goOffline(crew);
+  await crew.reload();
+  await showTab(crew, 'In progress');
+  await row(crew, leak).click();
+  await sees(crew, 'Hatch code 4321');
+  await press(crew, 'Open report photo 1');
+  await expect.poll(() => loadedPhotos(crew.getByRole('dialog'))).toContainEqual([1200, 900]);
+  await press(crew, 'Close photos');
+
+  await press(crew, 'Crew on site');
+  await sees(crew, 'Pending upload');
+  await recordRepair(crew, 'Temporary patch');
+  await addPhotos(crew, 1, 'After photos');
+  await press(crew, 'Save repair');
+  await choose(crew, 'Needs follow-up');
+  await press(crew, 'Mark for follow-up');
+  await expect(button(crew, 'Dispatch')).toBeVisible();
+  const beforeSignal = new Date().toISOString();
+
+  await crew.context().setOffline(false);
+  await seesNo(crew, 'Pending upload');
+  const done = await org.admin.get(`/leaks/${leak.id}`);
+  expect(done).toMatchObject({ status: 'follow_up', repairs: [{ work_performed: 'Temporary patch' }] });
+  expect(done.repairs[0].documented_at < beforeSignal).toBe(true);
+});
+
+test('the loser of an acknowledge race sees "Already acknowledged", and the dispatch goes with it', async ({
+  org,
+  open,
+}) => {
+  const leak = await org.report();
+  const loser = await open(org.contractor, { path: `leaks/${leak.id}` });
+  await sees(loser, 'Timeline');
+  await goOffline(loser);
+  await press(loser, 'Acknowledge and dispatch');
+  await fill(loser, { 'Crew name': 'Truck 1' });
+  await press(loser, 'Acknowledge and dispatch');
+  await sees(loser, 'Pending upload');
+  await org.act(org.contractor2, leak, 'acknowledge');
+
+  await loser.context().setOffline(false);
+  await sees(loser, 'Already acknowledged');
+  await sees(loser, /Acknowledged by Contractor Two.*Also not sent: Dispatch/);
+  await press(loser, 'OK');
+  await expect(button(loser, 'Dispatch')).toBeVisible();
+  expect(await org.admin.get(`/leaks/${leak.id}`)).toMatchObject({ status: 'acknowledged', crew_name: null });
+});
