@@ -4,8 +4,8 @@ const CONTRACTOR = 'contractor';
 const ownersIfUrgent = (leak) => (leak.urgent ? ['owners'] : []);
 
 /**
- * For each event type: the groups that are told, and whether all of them or only the contractor's people get mail.
- * `dispatchAddress` also mails the company's dispatch address.
+ * For each event type: the groups that are told, and whether all of them or only the contractor's people get
+ * mail. `dispatchAddress` also mails the company's dispatch address.
  */
 const AUDIENCES = {
   reported: { told: (leak) => ['contractors', ...ownersIfUrgent(leak)], mail: ALL, dispatchAddress: true },

@@ -33,7 +33,9 @@ const FIELD_CHANGES = {
   },
 };
 
-/** The fields that an action changes. The server stores them; the app shows them while the write is queued. */
+/**
+ * The fields that an action changes. The server stores them; the app shows them while the write is queued.
+ */
 export function effectOf(action, leak, body, at) {
   const { to } = ACTIONS[action];
   return { ...(to && { status: to, status_since: at }), ...FIELD_CHANGES[action]?.(leak, body, at) };

@@ -24,8 +24,8 @@ export const NEW_STAY = {
 };
 
 /**
- * The escalation clocks of a leak as it stands at `now`; null is a stopped clock. Those whose length is a setting
- * keep their start, not their end, so that a new setting applies to leaks that already wait.
+ * The escalation clocks of a leak as it stands at `now`; null is a stopped clock. Those whose length is a
+ * setting keep their start, not their end, so that a new setting applies to leaks that already wait.
  */
 export function clocksOf(leak, now) {
   const waiting = leak.status === 'reported';
@@ -41,7 +41,9 @@ export function clocksOf(leak, now) {
   };
 }
 
-/** Each escalation is due `afterMs` past its clock. `fired` gives the fields that keep it from firing again. */
+/**
+ * Each escalation is due `afterMs` past its clock. `fired` gives the fields that keep it from firing again.
+ */
 export const escalations = ({ realertSeconds, reminderSeconds }) => [
   {
     type: 'realert',

@@ -17,6 +17,8 @@ function render(value) {
   return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]);
 }
 
-/** Template tag for mail and printed documents. Every value is escaped, except the result of another `html`. */
+/**
+ * Template tag for mail and printed documents. Every value is escaped, except the result of another `html`.
+ */
 export const html = (parts, ...values) =>
   new Markup(parts.reduce((source, part, index) => source + render(values[index - 1]) + part));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { EVENT_TYPES } from '../labels.js';
+import { LIMITS } from '../limits.js';
 import { count, flag, id, listOf, maybeText, maybeTime, text, time } from './fields.js';
 import { leakReply } from './leaks.js';
 
@@ -15,7 +16,7 @@ const notification = z.object({
 });
 
 export const notificationsReply = listOf(notification).extend({
-  unread: count,
+  unread: count.describe(`Stops at ${LIMITS.unreadCount}`),
   position: count.describe('Pass it as `after` to get what comes next'),
   changed: z
     .array(leakReply)

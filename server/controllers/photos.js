@@ -15,7 +15,10 @@ const jpegReply = {
   content: { 'image/jpeg': { schema: z.string().meta(BINARY) } },
 };
 
-/** Only a form that arrived whole and is malformed is the sender's fault: a full disk or a cut line is retried. */
+/**
+ * Only a form that arrived whole and is malformed is the sender's fault: a full disk or a cut line is
+ * retried.
+ */
 function uploadFailure(error, request) {
   if (error.syscall || error.statusCode === 413) return error;
   if (request.raw.readableAborted) return new Refusal(408, 'timeout', 'The upload was cut off');

@@ -11,7 +11,9 @@ const notify = statement((query, $) =>
     ),
 );
 
-/** Stores an event and puts it in its recipients' inboxes. A `farewell` stays there when they lose the leak. */
+/**
+ * Stores an event and puts it in its recipients' inboxes. A `farewell` stays there when they lose the leak.
+ */
 export function insertEvent(tx, { farewell, ...event }) {
   const { id, leak_id, position, recipients } = event;
   tx.wake(...recipients);

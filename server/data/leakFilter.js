@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
 import { foldText } from '../../domain/text.js';
+import { rowStatement } from './engine/statement.js';
+import { countUpTo } from './paging.js';
 import { nameKey } from './rows.js';
-import { inScope, scopeValues } from './scope.js';
+import { hasOwnBuildings, inScope, ownBuildingIds, scopeValues } from './scope.js';
 
 const LEAK_NUMBER = /^(?:leak ?)?#? ?(\d{1,15})$/;
+const MANY_BUILDINGS = 150;
 
 const CONDITIONS = {
   q: ($) =>
@@ -20,6 +23,14 @@ function searchValues(q) {
   const digits = LEAK_NUMBER.exec(text)?.[1];
   return { pattern: `%${text.replace(/[!%_]/g, '!$&')}%`, number: digits ? Number(digits) : null };
 }
+
+const buildingCount = rowStatement((query, $, role) =>
+  countUpTo(query, query.selectFrom(ownBuildingIds(role, $).as('own')), MANY_BUILDINGS),
+);
+
+export const hasManyBuildings = async (db, user) =>
+  hasOwnBuildings(user.role) &&
+  (await buildingCount(db, scopeValues(user), user.role)).count === MANY_BUILDINGS;
 
 /** Splits a user's filter into the `shape` and `values` of a statement built on `filteredLeaks`. */
 export function prepareFilter(user, filter) {
@@ -48,14 +59,20 @@ export function prepareFilter(user, filter) {
 export const statusesOf = ($, { statusCount }) =>
   Array.from({ length: statusCount }, (_, index) => $[`status${index}`]);
 
-/** The visible leaks that pass every part of the filter but the statuses, which each query applies in its own way. */
-export function filteredLeaks(query, $, { role, oneBuilding, conditions }) {
-  // With one building the scope is put on that building, which leaves the planner only the building's indexes.
-  const scope = oneBuilding
-    ? sql`building_id = (select id from buildings where id = ${$.building_id} and ${inScope('buildings', role, $)})`
-    : inScope('leaks', role, $);
-  return conditions.reduce(
-    (leaks, name) => leaks.where(CONDITIONS[name]($)),
-    query.selectFrom('leaks').where(scope),
-  );
+/** The role scope, worded so that both planners are left with the right indexes. */
+function scopeOf($, { role, oneBuilding, manyBuildings }) {
+  if (oneBuilding) {
+    const visible = inScope('buildings', role, $);
+    return sql`building_id = (select id from buildings where id = ${$.building_id} and ${visible})`;
+  }
+  // Walking the organization's index beats merging those of many buildings, which `is true` rules out.
+  if (manyBuildings) return sql`org_id = ${$.viewer_org_id} and (${inScope('leaks', role, $)}) is true`;
+  return inScope('leaks', role, $);
 }
+
+/** The visible leaks that pass every part of the filter but the statuses, which each query applies itself. */
+export const filteredLeaks = (query, $, shape) =>
+  shape.conditions.reduce(
+    (leaks, name) => leaks.where(CONDITIONS[name]($)),
+    query.selectFrom('leaks').where(scopeOf($, shape)),
+  );

@@ -4,9 +4,9 @@ import { LIMITS } from '../../domain/limits.js';
 import { leakReply } from '../../domain/replies/leaks.js';
 import { TAB_STATUSES } from '../../domain/statusFlow.js';
 import { rowStatement, statement } from './engine/statement.js';
-import { filteredLeaks, prepareFilter, statusesOf } from './leakFilter.js';
+import { filteredLeaks, hasManyBuildings, prepareFilter, statusesOf } from './leakFilter.js';
 import { countUpTo, fetchPage, INTEGER, paged, sorted, TEXT } from './paging.js';
-import { inScope, scopeValues } from './scope.js';
+import { hasOwnBuildings, inScope, scopeValues } from './scope.js';
 
 export const ROW_COLUMNS = Object.keys(leakReply.shape);
 
@@ -17,9 +17,9 @@ export const ORDERS = {
 };
 
 /** Whatever no index answers within a page's worth of rows goes to the connection for long reads. */
-function connectionFor(store, { role }, { q, crew, source_category, sort = 'newest' }) {
-  const unindexedOrder = sort !== 'newest' && role !== 'contractor' && role !== 'admin';
-  return q || crew || source_category || unindexedOrder ? store.scan : store.read;
+function connectionFor(store, { role, manyBuildings }, { q, crew, source_category, sort = 'newest' }) {
+  const unindexedOrder = sort !== 'newest' && hasOwnBuildings(role);
+  return q || crew || source_category || unindexedOrder || manyBuildings ? store.scan : store.read;
 }
 
 const page = statement((query, $, shape) => {
@@ -35,11 +35,12 @@ const page = statement((query, $, shape) => {
   return sorted(merged, order).limit($.rows);
 });
 
-export function listLeaks(store, user, { sort = 'newest', ...filter }) {
+export async function listLeaks(store, user, { sort = 'newest', ...filter }) {
   const statuses = filter.status ?? STATUSES;
   const needsNoStatus = sort === 'newest' && statuses.length === STATUSES.length;
   const { shape, values } = prepareFilter(user, { ...filter, status: needsNoStatus ? [] : statuses });
-  const db = connectionFor(store, user, { ...filter, sort });
+  shape.manyBuildings = !shape.oneBuilding && (await hasManyBuildings(store.read, user));
+  const db = connectionFor(store, shape, { ...filter, sort });
   return fetchPage(ORDERS[sort], filter, (paging, resumed) =>
     page(db, { ...values, ...paging }, { ...shape, sort, resumed }),
   );
@@ -57,7 +58,7 @@ const tabCounts = rowStatement((query, $, shape) =>
 
 export function countTabs(store, user, filter) {
   const { shape, values } = prepareFilter(user, filter);
-  return tabCounts(connectionFor(store, user, filter), values, shape);
+  return tabCounts(connectionFor(store, shape, filter), values, shape);
 }
 
 const areaCounts = statement((query, $, shape) =>

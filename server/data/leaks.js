@@ -64,7 +64,9 @@ const compareAndSet = rowStatement((query, $, columns) =>
     .returning('id'),
 );
 
-/** Stores what differs between `before` and `after`, provided that the status is still the one that was read. */
+/**
+ * Stores what differs between `before` and `after`, provided that the status is still the one that was read.
+ */
 export async function updateLeak(tx, before, after) {
   const row = { ...after, ...sortKeys(after) };
   const columns = Object.keys(row).filter((column) => row[column] !== before[column]);

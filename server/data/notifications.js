@@ -4,7 +4,8 @@ import { rowStatement, statement } from './engine/statement.js';
 import { countUpTo, fetchPage, INTEGER, paged } from './paging.js';
 import { inScope, scopeValues } from './scope.js';
 
-// An inbox needs no scope when it is read: `dropAlertsOutOfScope` runs in the same commit as every loss of access.
+// An inbox needs no scope when it is read: `dropAlertsOutOfScope` runs in the same commit as every loss of
+// access.
 
 const NEWEST_FIRST = { keys: { 'notifications.position': INTEGER }, descending: true };
 const UNREAD = sql`read = false`;

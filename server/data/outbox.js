@@ -37,7 +37,9 @@ const claim = statement((query, $) =>
   postpone(query, $).where('next_attempt_at', '<=', $.now).returningAll(),
 );
 
-/** Takes those of `ids` that no other process has taken. They are due again at `until`, should this one die. */
+/**
+ * Takes those of `ids` that no other process has taken. They are due again at `until`, should this one die.
+ */
 export const claimMail = (tx, ids, until) => claim(tx, { ids: asList(ids), until, now: tx.now });
 
 const extend = statement(postpone);

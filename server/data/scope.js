@@ -2,27 +2,24 @@ import { sql } from 'kysely';
 import { asList, listed, rowStatement, statement } from './engine/statement.js';
 import { fetchPage, paged } from './paging.js';
 
+export const hasOwnBuildings = (role) => role === 'staff' || role === 'owner';
+
+export function ownBuildingIds(role, $) {
+  const granted = sql`select building_id from building_access where user_id = ${$.viewer_id}`;
+  const owned = sql`select owned.id from buildings as owned where owned.owner_user_id = ${$.viewer_id}`;
+  return role === 'owner' ? sql`(${granted} union all ${owned})` : sql`(${granted})`;
+}
+
 /**
  * The role scope: the condition under which a user sees a row of `buildings` or `leaks`.
  * A statement that uses it has the role in its shape and `scopeValues(user)` among its values.
  */
 export function inScope(table, role, $) {
   const column = (name) => sql.ref(`${table}.${name}`);
-  const buildingId = column(table === 'buildings' ? 'id' : 'building_id');
-  const granted = sql`select building_id from building_access where user_id = ${$.viewer_id}`;
-  const owned = sql`select owned.id from buildings as owned where owned.owner_user_id = ${$.viewer_id}`;
-  switch (role) {
-    case 'admin':
-      return sql`${column('org_id')} = ${$.viewer_org_id}`;
-    case 'contractor':
-      return sql`${column('contractor_company_id')} = ${$.viewer_company_id}`;
-    case 'owner':
-      return sql`${buildingId} in (${granted} union all ${owned})`;
-    case 'staff':
-      return sql`${buildingId} in (${granted})`;
-    default:
-      return sql`false`;
-  }
+  if (role === 'admin') return sql`${column('org_id')} = ${$.viewer_org_id}`;
+  if (role === 'contractor') return sql`${column('contractor_company_id')} = ${$.viewer_company_id}`;
+  if (!hasOwnBuildings(role)) return sql`false`;
+  return sql`${column(table === 'buildings' ? 'id' : 'building_id')} in ${ownBuildingIds(role, $)}`;
 }
 
 export const scopeValues = (user) => ({
@@ -57,7 +54,9 @@ const viewers = statement((query, $) =>
     .orderBy('name_key'),
 );
 
-/** The scope read from the other side: the active people who see a building. Of its staff, only `staffIds`. */
+/**
+ * The scope read from the other side: the active people who see a building. Of its staff, only `staffIds`.
+ */
 export const viewersOf = (db, buildingId, staffIds) =>
   viewers(db, { building_id: buildingId, staff_ids: asList(staffIds) });
 

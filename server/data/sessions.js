@@ -25,8 +25,8 @@ const nextEpoch = rowStatement((query, $) =>
 );
 
 /**
- * Ends a user's sign-ins and gives the updated user. A session counts only in the epoch in which its password was
- * read, so this also ends a sign-in whose password is being checked at this moment.
+ * Ends a user's sign-ins and gives the updated user. A session counts only in the epoch in which its password
+ * was read, so this also ends a sign-in whose password is being checked at this moment.
  */
 export function endSignIns(tx, userId) {
   tx.wake(userId);

@@ -7,8 +7,8 @@ import { openSqlite } from './engine/sqlite.js';
 export const sqliteFileIn = (dataDir) => join(dataDir, 'roof-leak.db');
 
 /**
- * Opens and migrates the database. Queries take one of three connections: `read` for those that an index answers,
- * `scan` for those that may run long, or the `tx` that `write(orgId, job)` hands to its job.
+ * Opens and migrates the database. Queries take one of three connections: `read` for those that an index
+ * answers, `scan` for those that may run long, or the `tx` that `write(orgId, job)` hands to its job.
  */
 export async function openStore({ databaseUrl, dataDir }, log) {
   const signals = createSignals();

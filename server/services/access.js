@@ -1,6 +1,7 @@
 import { CONTRACTOR_NEEDS_COMPANY } from '../../domain/schemas/people.js';
 import { visibleBuildingIds } from '../data/buildings.js';
 import { dropAlertsOutOfScope } from '../data/notifications.js';
+import { hasOwnBuildings } from '../data/scope.js';
 import { updateUser } from '../data/users.js';
 import { found, invalid } from '../refusals.js';
 import { requireCompany } from './companies.js';
@@ -15,12 +16,15 @@ export async function checkAccess(tx, admin, { role, building_ids = [], contract
 
   return {
     role,
-    building_ids: role === 'staff' || role === 'owner' ? building_ids : [],
+    building_ids: hasOwnBuildings(role) ? building_ids : [],
     contractor_company_id: role === 'contractor' ? contractor_company_id : null,
   };
 }
 
-/** Follows every change to what `user` may see: clears their inbox of the rest, and has their app fetch all again. */
+/**
+ * Follows every change to what `user` may see: clears their inbox of the rest, and has their app fetch all
+ * again.
+ */
 export async function rescope(tx, user, { keepFarewells = true } = {}) {
   await dropAlertsOutOfScope(tx, user, { keepFarewells });
   await updateUser(tx, user.id, { scope_position: tx.nextPosition() });

@@ -36,7 +36,10 @@ export async function proveMailed(tx, leak, position) {
   if (leak.alert.position === position && !leak.alert.mailed_at) await prove(tx, leak, { mailed_at: tx.now });
 }
 
-/** A device that asks for what came after `position` has everything up to it. Most polls find nothing to write. */
+/**
+ * A device that asks for what came after `position` has everything up to it. Most polls find nothing to
+ * write.
+ */
 export async function proveDelivered({ store }, contractor, position) {
   if ((await leaksAwaitingDelivery(store.read, contractor, position)).length === 0) return;
   await store.write(contractor.org_id, async (tx) => {

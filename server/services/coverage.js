@@ -3,7 +3,10 @@ import { leaksOfCompany } from '../data/leaks.js';
 import { usersOfCompany } from '../data/users.js';
 import { changeLeak } from './leakChange.js';
 
-/** Follows every change to a company's people, since its waiting leaks may have gained or lost someone to alert. */
+/**
+ * Follows every change to a company's people, since its waiting leaks may have gained or lost someone to
+ * alert.
+ */
 export async function reviewCoverage(context, tx, companyId) {
   if (!companyId) return;
   const people = await usersOfCompany(tx, companyId);

@@ -30,11 +30,16 @@ export function createCredentials({ settings, store, secret, jwt }) {
   return {
     hashPassword,
 
-    /** Takes as long without a hash as with one, so that timing does not tell which addresses have accounts. */
+    /**
+     * Takes as long without a hash as with one, so that timing does not tell which addresses have accounts.
+     */
     checkPassword: (hash, password) =>
       hash ? hashing(() => argon2.verify(hash, password)) : hashPassword(password).then(() => false),
 
-    /** A sign-in `byLink` may set a password without the old one for a while: the way back after forgetting it. */
+    /**
+     * A sign-in `byLink` may set a password without the old one for a while: the way back after forgetting
+     * it.
+     */
     async issue(user, { byLink }) {
       const [id, token] = [randomUUID(), newToken()];
       await store.write(null, (tx) =>

@@ -27,8 +27,9 @@ export class LeakChange {
   }
 
   /**
-   * Adds an event for the leak as it now stands. `request` and `client_id` name the write that caused it.
-   * One that is `forCompanyOnly` tells the contractor's people what others know already, and stays off the timeline.
+   * Adds an event for the leak as it now stands. `request` and `client_id` name the write that caused it. One
+   * that is `forCompanyOnly` tells the contractor's people what others know already, and stays off the
+   * timeline.
    */
   announce(type, options = {}) {
     const { actor, request, client_id, at = this.#tx.now, details = {} } = options;

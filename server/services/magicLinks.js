@@ -46,7 +46,10 @@ export async function checkMagicLink(context, proof) {
   return { email, asks_password: asksPassword };
 }
 
-/** Anyone can sign up with any address, so a password that the mailbox's owner does not confirm is a stranger's. */
+/**
+ * Anyone can sign up with any address, so a password that the mailbox's owner does not confirm is a
+ * stranger's.
+ */
 async function handOverAccount(tx, userId, confirmedHash) {
   await updateUser(tx, userId, { mailbox_proven: true });
   const user = await rowById(tx, 'users', userId);

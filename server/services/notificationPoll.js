@@ -68,7 +68,9 @@ async function waitForNews(context, caller, query, hungUp) {
   }
 }
 
-/** What came after `query.after`, held for up to `query.wait` seconds or until the promise `hungUp` resolves. */
+/**
+ * What came after `query.after`, held for up to `query.wait` seconds or until the promise `hungUp` resolves.
+ */
 export async function pollNotifications(context, caller, query, hungUp) {
   const { store, log } = context;
   if (caller.role === 'contractor' && query.after <= positionOf(caller)) {

@@ -42,5 +42,8 @@ async function decode(file) {
   return { full: full.data, thumb: thumb.data, width: full.info.width, height: full.info.height };
 }
 
-/** An upload as an upright JPEG without metadata, and its thumbnail. Only decoding proves that a file is whole. */
+/**
+ * An upload as an upright JPEG without metadata, and its thumbnail. Only decoding proves that a file is
+ * whole.
+ */
 export const decodePhoto = (file) => decoding(decode, file);

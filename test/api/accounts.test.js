@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { signedInReply } from '../../domain/replies/accounts.js';
-import { clientOf, mailFilesTo, PASSWORD, signIn, signUp } from '../support/index.js';
+import { clientOf, mailFilesTo, PASSWORD, queryPostgres, signIn, signUp } from '../support/index.js';
 import { DAY_MS, refusalOf, serve, statusOf } from './setup.js';
 
 const { server, anonymous } = await serve();
@@ -125,6 +127,40 @@ test('the first proof of a mailbox drops a password that is not confirmed, and i
     await assertSignedOut(squatter);
     assert.equal(await statusOf(signIn(url, squatter.email)), 401);
   }
+});
+
+async function storedText() {
+  if (!server.databaseUrl) {
+    const files = ['roof-leak.db', 'roof-leak.db-wal'].map((name) =>
+      readFile(join(server.dataDir, name), 'latin1'),
+    );
+    return (await Promise.all(files)).join();
+  }
+  return JSON.stringify(
+    await queryPostgres(server.databaseUrl, "select schema_to_xml('public', true, true, '')"),
+  );
+}
+
+test('the database holds no password, token or invite code', async () => {
+  const admin = await newUser();
+  await admin.post('/organizations', { name: 'Test District' });
+  const { code, email } = await admin.post('/invites', { email: 'invited@example.com', role: 'staff' });
+  const { refresh_token } = await refresh(admin.refreshToken);
+  const secrets = [
+    PASSWORD,
+    admin.refreshToken,
+    refresh_token,
+    await linkFor(admin.email),
+    code,
+    code.replace('-', ''),
+  ];
+
+  const stored = await storedText();
+  assert.ok(stored.includes(email));
+  assert.deepEqual(
+    secrets.filter((secret) => stored.includes(secret)),
+    [],
+  );
 });
 
 test('links and access tokens expire, and a sign-in outlasts months offline', async () => {

@@ -114,3 +114,17 @@ test('a bad cursor, limit, status or order is refused by name', async () => {
     assert.deepEqual([status, Object.keys(fields)], [400, Object.keys(query)]);
   }
 });
+
+test('an owner of very many buildings still lists only their own', async () => {
+  const org = await newOrganization();
+  await Promise.all(
+    Array.from({ length: 150 }, (_, index) =>
+      org.addBuilding(`Annex ${index}`, { owner_user_id: org.owner.id }),
+    ),
+  );
+  const own = await org.report();
+  await org.report({ building_id: org.otherBuilding.id }, org.admin);
+  for (const sort of ['newest', 'urgency', 'arrival']) {
+    assert.deepEqual(await readPages(org.owner, '/leaks', { sort }), [own]);
+  }
+});

@@ -8,7 +8,10 @@ export const DAY_MS = 24 * HOUR_MS;
 /** For servers whose clock a test sets ahead. */
 export const LONG_TOKENS = { ACCESS_TOKEN_SECONDS: 365 * 24 * 3600 };
 
-/** A server that lasts for the file, or for the test `t`. Tests keep apart by each making a `newOrganization()`. */
+/**
+ * A server that lasts for the file, or for the test `t`. Tests keep apart by each making a
+ * `newOrganization()`.
+ */
 export async function serve(env, t) {
   const server = await startTestServer(env);
   if (t) t.after(server.close);
@@ -55,7 +58,9 @@ export async function readPages(user, path, query) {
   return items;
 }
 
-/** Starts a 30-second poll. It is abandoned sooner than that, so `reply` resolves only if something woke it. */
+/**
+ * Starts a 30-second poll. It is abandoned sooner than that, so `reply` resolves only if something woke it.
+ */
 export async function holdPoll(user, query) {
   const { position } = await user.get('/notifications');
   const reply = user.send('GET', '/notifications', {

@@ -82,7 +82,8 @@ for (const [index, { org, leak }] of scenes.entries()) {
   await eventually(async () => (await timelineTypes(org.admin, leak)).includes(TABLE[index][0]));
 }
 
-// The outbox is taken in order and a stop finishes what was taken, so after this all that was queued has arrived.
+// The outbox is taken in order and a stop finishes what was taken, so after this all that was queued has
+// arrived.
 const last = await newOrganization();
 await last.report();
 await smtp.waitFor(last.contractor.email, /New leak/);

@@ -23,8 +23,9 @@ export function formOf(fields) {
 }
 
 /**
- * An API client, on node:http because the phone tests replace `fetch`. `send` gives `{ status, headers, body }` whatever
- * the status. The other calls give the body, and throw an error with `status` and `body` unless it is a success.
+ * An API client, on node:http because the phone tests replace `fetch`. `send` gives `{ status, headers, body
+ * }` whatever the status. The other calls give the body, and throw an error with `status` and `body` unless
+ * it is a success.
  */
 export function createClient(url, accessToken) {
   async function send(method, path, { body, query, raw, headers, signal } = {}) {

@@ -2,9 +2,10 @@ import { signUp } from './accounts.js';
 import { leakHelpers } from './leaks.js';
 
 /**
- * Builds an organization through the API. `building` has the roof areas `areas`, belongs to `owner`, is served by
- * `company` (`contractor`, `contractor2`) and has `staff` and `staff2`. `otherBuilding` belongs to `admin` and is served
- * by `rivalCompany` (`rival`). Each further organization on a server needs its own mail `domain`.
+ * Builds an organization through the API. `building` has the roof areas `areas`, belongs to `owner`, is
+ * served by `company` (`contractor`, `contractor2`) and has `staff` and `staff2`. `otherBuilding` belongs to
+ * `admin` and is served by `rivalCompany` (`rival`). Each further organization on a server needs its own mail
+ * `domain`.
  */
 export async function buildOrganization(url, { domain = 'example.com', timeZone = 'America/Chicago' } = {}) {
   const admin = await signUp(url, `admin@${domain}`, 'Admin One');

@@ -4,4 +4,5 @@ const { join } = require('node:path');
 module.exports = {
   cli: join(__dirname, '../../server/cli.js'),
   clockAhead: join(__dirname, 'clockAhead.js'),
+  endWithParent: join(__dirname, 'endWithParent.js'),
 };

@@ -7,13 +7,11 @@ import { pathToFileURL } from 'node:url';
 import paths from './paths.cjs';
 import { createDatabase } from './postgres.js';
 
-const running = new Set();
-process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
-
 /**
- * Starts the real server as a process, on a free port and with a new DATA_DIR. `env` holds its settings: none is
- * inherited. Rate limits are lifted unless it sets RATE_LIMIT_FACTOR, and CLOCK_AHEAD_MS sets its clock ahead.
- * With TEST_DATABASE_URL in this process's environment, it gets a new database on that PostgreSQL server.
+ * Starts the real server as a process, on a free port and with a new DATA_DIR. `env` holds its settings: none
+ * is inherited. Rate limits are lifted unless it sets RATE_LIMIT_FACTOR, and CLOCK_AHEAD_MS sets its clock
+ * ahead. With TEST_DATABASE_URL in this process's environment, it gets a new database on that PostgreSQL
+ * server.
  */
 export async function startTestServer(env = {}) {
   const cluster = process.env.TEST_DATABASE_URL;
@@ -30,12 +28,11 @@ export async function startTestServer(env = {}) {
   let output = '';
 
   function launch() {
-    const preload = settings.CLOCK_AHEAD_MS ? ['--import', pathToFileURL(paths.clockAhead).href] : [];
-    const launched = spawn(process.execPath, [...preload, paths.cli], {
+    const modules = [paths.endWithParent, ...(settings.CLOCK_AHEAD_MS ? [paths.clockAhead] : [])];
+    const imports = modules.map((file) => `--import=${pathToFileURL(file)}`);
+    child = spawn(process.execPath, [...imports, paths.cli], {
       env: { PATH: process.env.PATH, ...settings },
     });
-    child = launched;
-    running.add(launched);
     const start = output.length;
     return new Promise((resolve, reject) => {
       function record(text) {
@@ -43,10 +40,9 @@ export async function startTestServer(env = {}) {
         const address = /running at (http:\S+)\/app\//.exec(text);
         if (address) resolve(address[1]);
       }
-      launched.stdout.setEncoding('utf8').on('data', record);
-      launched.stderr.setEncoding('utf8').on('data', record);
-      launched.on('close', (code) => {
-        running.delete(launched);
+      child.stdout.setEncoding('utf8').on('data', record);
+      child.stderr.setEncoding('utf8').on('data', record);
+      child.on('close', (code) => {
         reject(new Error(`The server ended with code ${code}:\n${output.slice(start)}`));
       });
     });
@@ -54,7 +50,7 @@ export async function startTestServer(env = {}) {
 
   /** Gives the exit code. */
   async function end(signal) {
-    if (running.has(child)) {
+    if (child.exitCode === null && child.signalCode === null) {
       child.kill(signal);
       await once(child, 'close');
     }

@@ -5,7 +5,10 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './wait.js';
 
-/** A real SMTP server on loopback. Each of `messages` is mailparser's result, with the envelope's `recipients`. */
+/**
+ * A real SMTP server on loopback. Each of `messages` is mailparser's result, with the envelope's
+ * `recipients`.
+ */
 export async function startSmtpInbox() {
   const messages = [];
   const refused = new Set();

@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Calls `look` until it gives something truthy, and gives that. The limit only keeps a failure from hanging. */
+/**
+ * Calls `look` until it gives something truthy, and gives that. The limit only keeps a failure from hanging.
+ */
 export async function eventually(look, { timeoutMs = 40_000 } = {}) {
   const deadline = Date.now() + timeoutMs;
   for (;;) {

@@ -43,8 +43,8 @@ async function runJob(connection, batch, job) {
 }
 
 /**
- * The one way to write. An organization's waiting jobs run in order in one transaction, under the lock of its row,
- * and share one sync to disk. Positions are taken under that lock, so they become visible in order.
+ * The one way to write. An organization's waiting jobs run in order in one transaction, under the lock of its
+ * row, and share one sync to disk. Positions are taken under that lock, so they become visible in order.
  */
 export function createWriter(engine, signals) {
   const lanes = new Map();

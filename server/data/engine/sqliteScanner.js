@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-/** A read connection on a thread of its own, started at first use, so that a long query holds up no request. */
+/**
+ * A read connection on a thread of its own, started at first use, so that a long query holds up no request.
+ */
 export function createScanner(file) {
   const pending = new Map();
   let lastId = 0;

@@ -38,9 +38,9 @@ function bind(parameter, values) {
 let compiledCount = 0;
 
 /**
- * A query that is written once, and compiled once for each database and `shape`.
- * `build(query, $, shape)` returns a Kysely query in which `$.name` stands for `values.name`. A shape holds what
- * changes the SQL itself, such as which filters are present, and never a user's value.
+ * A query that is written once, and compiled once for each database and `shape`. `build(query, $, shape)`
+ * returns a Kysely query in which `$.name` stands for `values.name`. A shape holds what changes the SQL
+ * itself, such as which filters are present, and never a user's value.
  */
 export function statement(build) {
   const variants = new Map();

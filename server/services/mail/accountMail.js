@@ -18,8 +18,8 @@ export const inviteMail = ({ admin, role, code, link: url, days }) =>
   ]);
 
 /**
- * Sends a mail that holds a secret, and so never enters the outbox. The caller does not wait for the mail server.
- * A failure is shown to the admins of `orgId`, with the subject alone.
+ * Sends a mail that holds a secret, and so never enters the outbox. The caller does not wait for the mail
+ * server. A failure is shown to the admins of `orgId`, with the subject alone.
  */
 export async function sendAccountMail({ settings, mailer, store, log }, orgId, mail) {
   if (!mailer.configured) return writeMailFile(settings.dataDir, mail);

@@ -77,8 +77,9 @@ async function realertMail({ store, publicUrl }, reader) {
   ]);
 }
 
-function farewellMail(context, reader, mail) {
-  if (reader.contractor_company_id !== mail.contractor_company_id) return null;
+async function farewellMail({ store }, reader, mail) {
+  const hasLeakBack = await findLeak(store.read, reader, mail.leak_id);
+  if (hasLeakBack || reader.contractor_company_id !== mail.contractor_company_id) return null;
   return composeMail(mail.subject, [
     paragraph("The building's contractor has changed. Do not send a crew to this leak."),
   ]);
@@ -86,7 +87,10 @@ function farewellMail(context, reader, mail) {
 
 const WRITERS = { realert: realertMail, farewell: farewellMail };
 
-/** Writes an outbox row's mail as it goes out, within its reader's scope. Null when it is no longer theirs to get. */
+/**
+ * Writes an outbox row's mail as it goes out, within its reader's scope. Null when it is no longer theirs to
+ * get.
+ */
 export async function writeAlertMail(context, mail) {
   const reader = await readerOf(context.store.read, mail);
   return reader && (WRITERS[mail.kind] ?? leakMail)(context, reader, mail);

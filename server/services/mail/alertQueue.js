@@ -4,8 +4,9 @@ import { rowById } from '../../data/rows.js';
 import { updateUser } from '../../data/users.js';
 
 /**
- * A person gets one re-alert mail an interval, which lists every urgent leak that waits. Skipping the others loses
- * nothing: a leak is re-alerted after a whole interval, so it was already waiting when the last list was made.
+ * A person gets one re-alert mail an interval, which lists every urgent leak that waits. Skipping the others
+ * loses nothing: a leak is re-alerted after a whole interval, so it was already waiting when the last list
+ * was made.
  */
 async function takeRealertTurn({ settings }, tx, person) {
   const last = person.realert_mailed_at;
@@ -28,7 +29,9 @@ export async function queueAlertMail(context, tx, leak, { event, audience }) {
       contractor_company_id: person.role === 'contractor' ? contractor_company_id : null,
     });
   }
-  if (audience.dispatchAddress && contractor_company_id) {
+  // The dispatch address already had the alert that a company's first user catches up on.
+  const isCatchUp = !event.in_timeline && !event.farewell;
+  if (audience.dispatchAddress && contractor_company_id && !isCatchUp) {
     const { dispatch_email: address } = await rowById(tx, 'contractor_companies', contractor_company_id);
     const isNew = recipients.every((recipient) => recipient.address !== address);
     if (address && isNew) recipients.push({ address, user_id: null, contractor_company_id });

@@ -8,7 +8,8 @@ import { writeAlertMail } from './alertMail.js';
 import { afterFailure } from './failures.js';
 import { MAIL_CONNECTIONS } from './mailer.js';
 
-// Short, and extended while the mail is on its way, so that a killed process holds its mail back only this long.
+// Short, and extended while the mail is on its way, so that a killed process holds its mail back only this
+// long.
 const CLAIM_MS = 8000;
 const MAX_IN_FLIGHT = 4 * MAIL_CONNECTIONS;
 
