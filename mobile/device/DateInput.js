@@ -1,28 +1,28 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { shared } from '../styles/shared';
 import { color, fontSize } from '../styles/tokens';
 import { formatDay, formatTime } from '../utils/time';
 
+// Not the library's component, which puts an open dialog back to its first value at every render.
+const askOnAndroid = (mode, value, onAnswer) =>
+  DateTimePickerAndroid.open({ mode, value, onValueChange: (event, date) => onAnswer(date) });
+
 /** The phone's own picker. Android has no mode for both, so it asks for the day and then the time. */
 export function DateInput({ label, withTime, value, onChange }) {
-  const [picking, setPicking] = useState(null);
-  const isAndroid = Platform.OS === 'android';
+  const [wantsWheel, setWantsWheel] = useState(false);
+  const showsWheel = wantsWheel && Boolean(value);
   const shown = (withTime ? formatTime(value) : formatDay(value)) ?? 'Choose…';
 
-  function toggle() {
-    if (picking) return setPicking(null);
+  function press() {
     const date = value ?? new Date();
-    setPicking({ mode: withTime && !isAndroid ? 'datetime' : 'date', date });
+    Keyboard.dismiss();
+    if (Platform.OS === 'android')
+      return askOnAndroid('date', date, withTime ? (day) => askOnAndroid('time', day, onChange) : onChange);
+    setWantsWheel(!showsWheel);
     // iOS reports only changes, so what it opens on counts as chosen.
-    if (!isAndroid) onChange(date);
-  }
-
-  function picked(event, date) {
-    if (isAndroid && withTime && picking.mode === 'date') return setPicking({ mode: 'time', date });
-    setPicking(isAndroid ? null : { ...picking, date });
-    onChange(date);
+    if (!value) onChange(date);
   }
 
   return (
@@ -30,20 +30,18 @@ export function DateInput({ label, withTime, value, onChange }) {
       <Pressable
         role="button"
         aria-label={`${label}: ${shown}`}
-        onPress={toggle}
+        onPress={press}
         style={[shared.input, shared.row]}
       >
         <Text style={styles.text}>{shown}</Text>
       </Pressable>
-      {picking && (
+      {showsWheel && (
         <DateTimePicker
-          key={picking.mode}
-          mode={picking.mode}
-          value={picking.date}
-          display={isAndroid ? 'default' : 'spinner'}
+          mode={withTime ? 'datetime' : 'date'}
+          value={value}
+          display="spinner"
           themeVariant="light"
-          onValueChange={picked}
-          onDismiss={() => setPicking(null)}
+          onValueChange={(event, date) => onChange(date)}
         />
       )}
     </>

@@ -13,7 +13,9 @@ export async function compressPhoto(uri) {
     image = await context.resize({ [longEdge]: LIMITS.photoEdge }).renderAsync();
     original.release();
   }
-  const saved = await image.saveAsync(JPEG);
+  const saved = await image.saveAsync(JPEG).catch((cause) => {
+    throw Object.assign(new Error('The photo could not be written', { cause }), { wasDecoded: true });
+  });
   image.release();
   context.release();
   return saved;

@@ -18,7 +18,8 @@ export async function sharePdf(html, name) {
 }
 
 export async function shareViewAsImage(view, name) {
-  const path = await captureRef(view, { format: 'jpg', quality: 0.9 });
+  // Without renderInContext, iOS leaves a view that is many screens tall blank.
+  const path = await captureRef(view, { format: 'jpg', quality: 0.9, useRenderInContext: true });
   // iOS gives a bare path, Android a URI.
   const uri = path.replace(/^\//, 'file:///');
   await shareAs(uri, `${name}.jpg`, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });

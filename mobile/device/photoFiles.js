@@ -14,7 +14,12 @@ function photoFolder(parent, folderName) {
     uriOf,
     has: async (name) => file(name).exists,
     adopt: (name, uri) => new File(uri).move(file(name)),
-    write: async (name, bytes) => file(name).write(new Uint8Array(bytes)),
+    async write(name, bytes) {
+      // Moved into place, so that a full disk or a killed app leaves no half photo under the real name.
+      const partial = file(`${name}.part`);
+      partial.write(new Uint8Array(bytes));
+      await partial.move(file(name), { overwrite: true });
+    },
     dataUrlOf: async (name) => `data:image/jpeg;base64,${await file(name).base64()}`,
     async formPartOf(name) {
       const uri = await uriOf(name);
