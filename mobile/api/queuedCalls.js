@@ -16,3 +16,9 @@ export function postPhoto(account, leakId, photo, filePart, timeout) {
   const headers = { 'Content-Type': 'multipart/form-data' };
   return request(account, { method: 'POST', url: `/leaks/${leakId}/photos`, data, headers, timeout, isOurs });
 }
+
+/** The server's copy of a queued photo, if it has one. */
+export async function findUploadedPhoto(account, leakId, { client_id }) {
+  const { photos } = await request(account, { url: `/leaks/${leakId}`, isOurs });
+  return photos.find((photo) => photo.client_id === client_id);
+}

@@ -20,7 +20,8 @@ const refresh = shareInFlight(async (refresh_token, account) => {
     const renewed = await send(account.server, config);
     if (await isStillCurrent()) await saveTokens(account, renewed);
   } catch (error) {
-    if (error.status !== 401) throw error;
+    // Whatever is wrong with a refresh, the request that waits for it has not been refused.
+    if (error.status !== 401) throw Object.assign(error, { refused: false });
     await replacingTokens?.catch(() => {});
     if (!(await isStillCurrent())) return;
     signInEnded.emit(account);

@@ -23,7 +23,8 @@ export function createDraftKeeper(account, about, blankValues, resumed) {
         if (closed || contentOf(values) === content) return;
         current.client_id = newId();
         const isBlank = contentOf(values) === contentOf(blankValues);
-        if (!isBlank) await saveDraft(account, { ...about, ...current, id: ownId, values });
+        const draft = { ...about, ...current, id: ownId, values, replaces: resumed?.client_id };
+        if (!isBlank) await saveDraft(account, draft);
         if (isBlank || current.id !== ownId) await draftsOf(account).remove(current.id);
         current.id = ownId;
         content = contentOf(values);

@@ -39,5 +39,5 @@ export function createLane(pass) {
     clearTimeout(retryTimer);
   }
 
-  return { run, stop, idle: () => running };
+  return { run, stop, currentRun: () => running };
 }

@@ -4,11 +4,15 @@ export const STORAGE_FULL = 'Not saved: this device has no storage left. Free so
 
 // The number is the format's version. What a release has stored must open in every later one.
 const ROOT = 'roofleak/1';
+const WORK_KEY = new RegExp(`^${ROOT}/[^/]+/[^/]+/(drafts|queue)/`);
+
+const prefixOf = ({ server, userId }) => `${ROOT}/${encodeURIComponent(server)}/${userId}/`;
+const keysUnder = async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 /** One kind of JSON record of one account. Each has its own key, so two browser tabs never overwrite each other. */
-export function recordsOf({ server, userId }, kind) {
-  const prefix = `${ROOT}/${encodeURIComponent(server)}/${userId}/${kind}/`;
-  const keys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+export function recordsOf(account, kind) {
+  const prefix = `${prefixOf(account)}${kind}/`;
+  const keys = () => keysUnder(prefix);
 
   return {
     owns: (key) => key.startsWith(prefix),
@@ -34,6 +38,16 @@ export function workRecordsOf(account, kind) {
       });
     });
   return { ...records, put };
+}
+
+/**
+ * The drafts and queued writes of one account, or of all. Work is saved in its new place before it leaves the old
+ * one, so a reading during which no record vanished has missed none.
+ */
+export async function readWork(account) {
+  const keys = (await keysUnder(account ? prefixOf(account) : ROOT)).filter((key) => WORK_KEY.test(key));
+  const records = (await AsyncStorage.multiGet(keys)).map(([, json]) => JSON.parse(json));
+  return records.every(Boolean) ? records : readWork(account);
 }
 
 export const SESSION_KEY = `${ROOT}/session`;

@@ -37,8 +37,11 @@ async function returnToDrafts(account, item, problem) {
 
 /** Takes a refused write, and those that depend on it, out of the queue. What was typed becomes a draft. */
 export async function withdraw(account, refused, { message, conflict }) {
+  const queue = await readQueue(account);
+  // Another replay has withdrawn it, and the user may have sent or discarded its draft since.
+  if (!queue.some((item) => item.client_id === refused.client_id)) return;
   // The refused write leaves last: if the app dies here, it is refused again and its dependents still go with it.
-  const leaving = [...(await readQueue(account)).filter(dependsOn(refused)), refused];
+  const leaving = [...queue.filter(dependsOn(refused)), refused];
   let keptDraft = false;
   for (const item of leaving) keptDraft = (await returnToDrafts(account, item, message)) || keptDraft;
   await refusalsOf(account).put(refused.client_id, {

@@ -1,10 +1,11 @@
-import { postPhoto, postWrite } from '../api/queuedCalls';
+import { findUploadedPhoto, postPhoto, postWrite } from '../api/queuedCalls';
 import { unsentPhotoFiles } from '../device/photoFiles';
+import { removeSpentDrafts } from './drafts';
 import { createLane } from './lane';
 import { isPhotoWaiting, queueOf, readQueue, updateQueued } from './queue';
 import { readSession } from './records';
 import { withdraw } from './refusals';
-import { releasePhotos } from './unsentPhotos';
+import { releasePhotos, releaseStrayPhotos } from './unsentPhotos';
 
 const PHOTO_TIMEOUT_MS = 60_000;
 const PHOTO_MISSING = { missing: true, problem: 'A photo is no longer on this device, so it was not sent.' };
@@ -19,6 +20,8 @@ const endsThePass = (error) => error.code === 'unreachable' || error.status === 
  */
 export function createReplay(account, { onAccepted, onChange } = {}) {
   let stopped = false;
+  // What it cannot delete now is deleted at the next start.
+  const tidying = releaseStrayPhotos().catch(() => {});
 
   /** Takes an item out of the queue once nothing of it is left to send. */
   async function settle(item) {
@@ -51,9 +54,12 @@ export function createReplay(account, { onAccepted, onChange } = {}) {
   async function upload(item, photo, timeout) {
     // Checked first, because a missing file looks like a network error and would be retried for ever.
     const filePart = await unsentPhotoFiles.formPartOf(photo.file);
-    if (!filePart) return PHOTO_MISSING;
     try {
-      return { id: (await postPhoto(account, item.leak_id, photo, filePart, timeout)).id };
+      // Another tab deletes a file once it has sent it, and this one may have overwritten its note of that.
+      const uploaded = await (filePart
+        ? postPhoto(account, item.leak_id, photo, filePart, timeout)
+        : findUploadedPhoto(account, item.leak_id, photo));
+      return uploaded ? { id: uploaded.id } : PHOTO_MISSING;
     } catch (error) {
       if (!error.refused) throw error;
       return { problem: error.message };
@@ -64,7 +70,6 @@ export function createReplay(account, { onAccepted, onChange } = {}) {
     for (const photo of item.photos.filter(isPhotoWaiting)) {
       if (stopped) return;
       const outcome = await upload(item, photo, timeout);
-      // Still waiting, unless another tab has sent it and deleted the file.
       const isThisOne = (each) => each.client_id === photo.client_id && isPhotoWaiting(each);
       await advance(item, ({ photos }) => ({
         photos: photos.map((each) => (isThisOne(each) ? { ...each, ...outcome } : each)),
@@ -76,7 +81,10 @@ export function createReplay(account, { onAccepted, onChange } = {}) {
   /** Calls `step` with each item in order, read afresh. Returns whether every step succeeded. */
   async function eachQueued(step) {
     let clean = true;
-    for (const { client_id } of await readQueue(account)) {
+    const queue = await readQueue(account);
+    // Once a write has left the queue, nothing could tell that its draft was sent.
+    if (queue.length > 0) await removeSpentDrafts(account, queue);
+    for (const { client_id } of queue) {
       const item = await queueOf(account).get(client_id);
       if (stopped) break;
       try {
@@ -119,12 +127,17 @@ export function createReplay(account, { onAccepted, onChange } = {}) {
     }),
   );
 
+  const busyLane = () => writeLane.currentRun() ?? photoLane.currentRun();
+
   return {
-    /** Tries everything now, whatever the backoff. Resolves when both lanes have had their turn. */
+    /** Tries everything now, whatever the backoff. Resolves when neither lane can get further. */
     async flush() {
       await writeLane.run();
       await photoLane.run();
-      await writeLane.idle();
+      while (busyLane()) await busyLane();
+      await tidying;
+      // Also when this replay found nothing to do: the background task may have emptied the queue.
+      onChange?.();
     },
     stop() {
       stopped = true;

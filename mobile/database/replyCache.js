@@ -7,7 +7,9 @@ const LARGEST_ENTRY = 1_000_000;
 /** The server's latest replies, for use offline. When it is full the oldest go first, and `essential` ones last. */
 export async function openReplyCache(account) {
   const records = recordsOf(account, 'cache');
-  const entries = (await records.all()).sort((a, b) => a.saved_at - b.saved_at);
+  // Android cannot read a record above 2 MB. That must cost the cache, and not keep the app from opening.
+  const stored = await records.all().catch(() => records.clear().then(() => []));
+  const entries = stored.sort((a, b) => a.saved_at - b.saved_at);
   const sizeOf = (entry) => ({ essential: entry.essential, size: JSON.stringify(entry).length });
   const oldestFirst = new Map(entries.map((entry) => [entry.key, sizeOf(entry)]));
 
