@@ -1,0 +1,8 @@
+const { projects, testTimeout } = require('../../jest.config');
+
+module.exports = {
+  ...projects[0],
+  testMatch: ['<rootDir>/test/faults/*.test.js'],
+  globals: { FAULT_SCHEDULES: 1200 },
+  testTimeout,
+};

@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { signedInPhone, startQueueRun } from '../support/queueRun';
+import { createFaultyLink } from './linkFaults';
+import { actualOutcome, expectedOutcome, startingPosition } from './outcome';
+import { createRandom } from './random';
+import { planWork } from './work';
+
+// Only keeps a queue that never empties from hanging the test.
+const MOST_ROUNDS = 1000;
+
+/** An app that is opened again whenever it has been killed. It gives a function that does one thing in it. */
+function restartingApp(phone, onSignOut) {
+  let run;
+  return async (work) => {
+    if (!run || run.signal.aborted) {
+      run = startQueueRun(phone);
+      run.signInEnded.subscribe(onSignOut);
+    }
+    await Promise.race([run.whileAlive(work(run)), run.killed]);
+  };
+}
+
+/** Kills a run, or holds it up so that another overtakes it, between any two of its operations. */
+function processFaults(random, count) {
+  const killRate = random.oneOf([0, 0.005, 0.02]);
+  return (run, step) => {
+    if (random.chance(killRate)) {
+      count(step.startsWith('file') ? 'killed at a file operation' : 'killed at a storage operation');
+      run.kill();
+    }
+    return step.startsWith('storage') && random.chance(0.04) && sleep(random.between(0, 60));
+  };
+}
+
+/** After a restart the user finishes any draft that is shown, and starts again only if the work is nowhere. */
+async function doJob(inApp, phone, { write }) {
+  const queuedEver = () => [...phone.keysEverStored].filter((key) => key.includes('/queue/')).length;
+  const before = queuedEver();
+  let isDone = false;
+  while (!isDone) {
+    await inApp(async (run) => {
+      const [draft] = (await run.unsentWork()).drafts.filter(({ problem }) => !problem);
+      if (draft || queuedEver() === before) await run.submit(write, draft);
+      isDone = true;
+    });
+  }
+}
+
+/** Runs the work and the faults that `seed` stands for, and gives the `expected` and the `actual` outcome. */
+export async function runSchedule(seed, { org, backend, count, ...linkOptions }) {
+  const [random, linkRandom, processRandom] = ['work', 'link', 'process'].map((use) =>
+    createRandom(`${seed}/${use}`),
+  );
+  const plan = await planWork(org, seed, random);
+  const position = await startingPosition(plan);
+  const phone = await signedInPhone(plan.user, backend);
+  const rate = random.oneOf([0.1, 0.3, 0.5]);
+  const { link, lateDeliveries } = createFaultyLink({ ...linkOptions, rate, count, random: linkRandom });
+  Object.assign(phone, { link, beforeStep: processFaults(processRandom, count) });
+
+  let signOuts = 0;
+  const [inApp, inOtherTab] = [1, 2].map(() => restartingApp(phone, () => signOuts++));
+  const flush = (run) => run.flush();
+  const [company, secondReplay] = random.oneOf([
+    ['schedules with one replay', () => {}],
+    ['schedules with a second tab', () => inOtherTab(flush)],
+    ['schedules with the background task', () => inApp((run) => run.replaySavedAccount())],
+  ]);
+  count(company);
+
+  const replays = [];
+  for (const job of plan.jobs) {
+    if (random.chance(0.3)) phone.setOnline(!phone.online);
+    await doJob(inApp, phone, job);
+    replays.push(secondReplay());
+    count('writes');
+    count('photos', job.write.photos.length);
+  }
+  phone.setOnline(true);
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    await Promise.all([inApp(flush), secondReplay(), ...replays]);
+    if (phone.records('queue').length === 0) break;
+  }
+  await lateDeliveries();
+
+  // A kill between taking a photo and saving its draft leaves a file that nothing names. A later start removes it.
+  count('stray files', phone.keptFiles().length);
+  phone.runs.forEach((run) => run.kill());
+  phone.beforeStep = () => {};
+  phone.ageFiles(8);
+  await inApp(flush);
+
+  const actual = await actualOutcome(plan, position, phone, signOuts);
+  await phone.discard();
+  return { seed, expected: expectedOutcome(plan), actual };
+}

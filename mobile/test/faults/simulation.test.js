@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { signUp } from '../../../test/support/accounts';
+import { serveTests } from '../support/backend';
+import { LINK_FAULTS } from './linkFaults';
+import { runSchedule } from './schedule';
+
+const SCHEDULES = global.FAULT_SCHEDULES ?? 36;
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const AT_ONCE = 6;
+
+const backend = serveTests({ CLOCK_AHEAD_MS: -3_600_000 });
+let expiredToken;
+let organizations;
+
+beforeAll(async () => {
+  expiredToken = (await signUp(backend.url, 'early@example.com')).accessToken;
+  await backend.restart({ CLOCK_AHEAD_MS: 0 });
+  organizations = await Promise.all(Array.from({ length: AT_ONCE }, backend.newOrganization));
+});
+
+/** Gives the schedules whose outcome is wrong, and how often each thing happened. */
+async function simulate(schedules, rewrite) {
+  const seeds = Array.from({ length: schedules }, (_, index) => FIRST_SEED + index).values();
+  const counts = {};
+  const count = (name, amount = 1) => (counts[name] = (counts[name] ?? 0) + amount);
+  const failures = [];
+
+  async function runIn(org) {
+    for (const seed of seeds) {
+      const result = await runSchedule(seed, { org, backend, count, expiredToken, rewrite });
+      if (JSON.stringify(result.actual) !== JSON.stringify(result.expected)) failures.push(result);
+    }
+  }
+  await Promise.all(organizations.map(runIn));
+  return { failures, counts };
+}
+
+test(
+  `in ${SCHEDULES} schedules of faults, nothing is lost, doubled, reordered or refused`,
+  async () => {
+    const { failures, counts } = await simulate(SCHEDULES);
+    const figures = [...Object.entries(counts).sort(), ['failed schedules', failures.length]];
+    if (global.FAULT_SCHEDULES) process.stdout.write(figures.map(([name, n]) => `${n}\t${name}\n`).join(''));
+
+    for (const { seed, actual, expected } of failures)
+      expect({ seed, ...actual }).toEqual({ seed, ...expected });
+    expect(failures).toEqual([]);
+    expect(Object.keys(counts)).toEqual(
+      expect.arrayContaining([...Object.keys(LINK_FAULTS), 'killed at a storage operation']),
+    );
+  },
+  SCHEDULES * 10_000,
+);
+
+test('the simulation notices doubles when the server cannot recognize a repeat', async () => {
+  const withNewClientId = (request) =>
+    request.body?.client_id ? { ...request, body: { ...request.body, client_id: randomUUID() } } : request;
+  const { failures } = await simulate(18, withNewClientId);
+
+  const total = ({ leaks }, part) => leaks.flatMap((leak) => leak[part]).length;
+  const isDoubled = (part) =>
+    failures.some(({ actual, expected }) => total(actual, part) > total(expected, part));
+  expect(['alerts', 'notes', 'photos'].filter(isDoubled)).not.toEqual([]);
+});

@@ -1,0 +1,35 @@
+function asyncStorage({ phone, step }) {
+  const { storage } = phone;
+  const read = (key) => storage.get(key) ?? null;
+  return {
+    getAllKeys: () => step('storage keys', () => [...storage.keys()]),
+    getItem: (key) => step(`storage get ${key}`, () => read(key)),
+    multiGet: (keys) => step('storage get many', () => keys.map((key) => [key, read(key)])),
+    removeItem: (key) => step(`storage remove ${key}`, () => void storage.delete(key)),
+    setItem: (key, value) =>
+      step(`storage set ${key}`, () => {
+        if (typeof value !== 'string') throw new Error(`The value of ${key} is not a string`);
+        if (phone.isFull) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+        storage.set(key, value);
+        phone.keysEverStored.add(key);
+      }),
+  };
+}
+
+function secureStore({ phone: { secrets }, step }) {
+  const keyed = (work) => (key, value) =>
+    step('secret', () => {
+      if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore');
+      return work(key, value);
+    });
+  return {
+    getItemAsync: keyed((key) => secrets.get(key) ?? null),
+    setItemAsync: keyed((key, value) => void secrets.set(key, value)),
+    deleteItemAsync: keyed((key) => void secrets.delete(key)),
+  };
+}
+
+export const storageFakes = (run) => ({
+  '@react-native-async-storage/async-storage': asyncStorage(run),
+  'expo-secure-store': secureStore(run),
+});

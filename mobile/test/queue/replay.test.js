@@ -1,0 +1,145 @@
+import { rmSync } from 'node:fs';
+import { REPAIR } from '../../../test/support/leaks';
+import { eventually } from '../../../test/support/wait';
+import { apiError } from '../faults/linkFaults';
+import { leaksSeenBy, serveTests } from '../support/backend';
+import { reportWrite, signedInPhone, startQueueRun, writeTo } from '../support/queueRun';
+
+const backend = serveTests({ RATE_LIMIT_FACTOR: undefined });
+
+const photo = (kind) => ({ kind, width: 24 });
+const repairOf = (leak) => writeTo(leak, 'repair', REPAIR, [photo('after')]);
+
+let org;
+beforeEach(async () => void (org = await backend.newOrganization()));
+
+/** A phone that has a signal again, and on which `writes` were queued without one. */
+async function phoneWith(person, writes) {
+  const phone = await signedInPhone(person, backend);
+  phone.setOnline(false);
+  const run = startQueueRun(phone);
+  for (const write of writes) await run.submit(write);
+  run.kill();
+  phone.setOnline(true);
+  return phone;
+}
+
+const answering = (pattern, reply) => (request, deliver) =>
+  request.method === 'POST' && request.path.match(pattern) ? reply : deliver(request);
+
+test("200 queued writes get through in one round under the server's default rate limits", async () => {
+  const reports = Array.from({ length: 200 }, (_, index) =>
+    reportWrite(org, { description: `Leak ${index}` }, index % 10 === 0 ? [photo('report')] : []),
+  );
+  const phone = await phoneWith(org.staff, reports);
+  phone.requests.length = 0;
+  await startQueueRun(phone).flush();
+
+  expect(phone.requests).toHaveLength(220);
+  expect(phone.records('queue')).toEqual([]);
+  expect(await leaksSeenBy(org.admin)).toMatchObject(
+    reports.map(({ body, photos }) => ({ description: body.description, photos })),
+  );
+});
+
+test('a write that keeps getting a 5xx holds back only later writes to its own leak', async () => {
+  const leaks = [await org.report(), await org.report()];
+  const writes = leaks.flatMap((leak) => [
+    writeTo(leak, 'acknowledge'),
+    writeTo(leak, 'notes', { body: 'On it' }),
+  ]);
+  const phone = await phoneWith(org.contractor, writes);
+  phone.link = answering(`${leaks[0].id}/acknowledge`, apiError(500, 'internal'));
+  await startQueueRun(phone).flush();
+
+  expect(await leaksSeenBy(org.admin)).toMatchObject([
+    { status: 'reported', notes: [] },
+    { status: 'acknowledged', notes: [{ body: 'On it' }] },
+  ]);
+  expect(phone.records('queue')).toHaveLength(2);
+});
+
+test('a photo that never finishes does not hold up the next report', async () => {
+  const phone = await phoneWith(org.staff, [reportWrite(org, {}, [photo('report')])]);
+  phone.link = answering('/photos', new Promise(() => {}));
+  const run = startQueueRun(phone);
+  run.flush();
+  await eventually(() => phone.requests.some(({ isForm }) => isForm));
+  await run.submit(reportWrite(org));
+
+  await eventually(() => phone.records('queue').length === 1);
+  expect(await leaksSeenBy(org.admin)).toMatchObject([{ photos_to_come: 1 }, { photos_to_come: 0 }]);
+});
+
+test('a lost acknowledge takes its dispatch with it, and a note still goes', async () => {
+  const leak = await org.leakIn('acknowledged');
+  const phone = await phoneWith(org.contractor2, [
+    writeTo(leak, 'acknowledge'),
+    writeTo(leak, 'dispatch', { crew_name: 'Crew B' }),
+    writeTo(leak, 'notes', { body: 'On it' }),
+  ]);
+  await startQueueRun(phone).flush();
+
+  expect(phone.records('refusals')).toMatchObject([
+    { message: 'Already acknowledged', dropped: ['dispatch'] },
+  ]);
+  expect(await leaksSeenBy(org.admin)).toMatchObject([
+    { status: 'acknowledged', notes: [{ body: 'On it' }] },
+  ]);
+});
+
+test('a refresh that is turned away with a 4xx refuses no write', async () => {
+  const phone = await phoneWith(org.staff, [reportWrite(org)]);
+  phone.link = ({ path }) => (path === '/auth/refresh' ? apiError(400, 'invalid') : apiError(401, 'expired'));
+  await startQueueRun(phone).flush();
+  expect([phone.records('queue').length, phone.records('refusals')]).toEqual([1, []]);
+});
+
+test('a repair whose photo file has gone becomes a draft, and is not retried for ever', async () => {
+  const phone = await phoneWith(org.contractor, [repairOf(await org.leakIn('dispatched'))]);
+  rmSync(phone.keptFiles()[0]);
+  await startQueueRun(phone).flush();
+
+  expect(phone.records('queue')).toEqual([]);
+  expect(phone.records('drafts')).toMatchObject([
+    { problem: expect.stringMatching(/no longer on this device/), values: { ...REPAIR, photos: [] } },
+  ]);
+});
+
+test('a tab that stores an old copy of a write does not take photos that another has sent for lost', async () => {
+  const phone = await phoneWith(org.staff, [reportWrite(org, {}, [photo('report')])]);
+  const [slow, quick] = [startQueueRun(phone), startQueueRun(phone)];
+  let overtaking;
+  phone.beforeStep = ({ signal }, step) =>
+    signal === slow.signal && step.startsWith('storage set') && (overtaking ??= quick.flush());
+  await slow.flush();
+
+  expect(['queue', 'drafts', 'refusals'].flatMap(phone.records)).toEqual([]);
+  expect(await leaksSeenBy(org.admin)).toMatchObject([{ photos: [photo('report')] }]);
+});
+
+test('one run of the background task sends two visits to one leak', async () => {
+  const leak = await org.leakIn('dispatched');
+  const phone = await phoneWith(org.contractor, [
+    repairOf(leak),
+    writeTo(leak, 'complete', { outcome: 'follow_up' }),
+    writeTo(leak, 'dispatch', { crew_name: 'Crew B' }),
+    repairOf(leak),
+    writeTo(leak, 'complete'),
+  ]);
+  await startQueueRun(phone).replaySavedAccount();
+  expect(await leaksSeenBy(org.admin)).toMatchObject([{ status: 'completed', repairs: [REPAIR, REPAIR] }]);
+});
+
+test('a draft whose write was queued just before a kill does not come back', async () => {
+  const phone = await signedInPhone(org.staff, backend);
+  const run = startQueueRun(phone);
+  phone.beforeStep = (_, step) => step.startsWith('storage remove') && run.kill();
+  run.submit(writeTo(await org.report(), 'notes', { body: 'Still dripping' }));
+  await run.killed;
+  expect(phone.records('drafts')).toHaveLength(1);
+
+  await startQueueRun(phone).replaySavedAccount();
+  expect(phone.records('drafts')).toEqual([]);
+  expect(await leaksSeenBy(org.admin)).toMatchObject([{ notes: [{ body: 'Still dripping' }] }]);
+});

@@ -1,0 +1,49 @@
+import { appLinks } from '../../../domain/appLinks.js';
+import { PASSWORD } from '../../../test/support/accounts';
+import { mailFilesTo } from '../../../test/support/smtp';
+import { eventually } from '../../../test/support/wait';
+import { createPhone } from '../hardware/phone';
+import { openApp } from '../support/app';
+import { serveTests } from '../support/backend';
+import { connect, openAs, signIn } from '../support/steps';
+
+const backend = serveTests();
+const otherBackend = serveTests();
+const links = appLinks('roofleak://');
+
+test('a placard link opens the filled form after a sign-in', async () => {
+  const org = await backend.newOrganization();
+  const app = openApp(createPhone(), { openedBy: links.report(org.building.id, org.areas[1].id) });
+  await connect(app, backend.url);
+  await signIn(app, org.admin);
+
+  await app.control('button', 'Building: North School');
+  expect([await app.isChosen('Gym roof'), await app.isChosen('Library roof')]).toEqual([false, true]);
+});
+
+test('a sign-in link for another server sends nothing anywhere until the user agrees', async () => {
+  const [org, { owner }] = await Promise.all([backend.newOrganization(), otherBackend.newOrganization()]);
+  await owner.post('/auth/magic-link', { email: owner.email });
+  const [, token] = await eventually(async () =>
+    /token=([\w-]+)/.exec(await mailFilesTo(otherBackend.dataDir, owner.email)),
+  );
+  const { phone, kill } = await openAs(org.staff, backend);
+  kill();
+  const { access_token, refresh_token } = JSON.parse([...phone.secrets.values()][0]);
+  const sentTo = ({ url }) => JSON.stringify(phone.requests.filter(({ server }) => server === url));
+
+  const app = openApp(phone, {
+    openedBy: `${links.signIn(token)}&server=${encodeURIComponent(otherBackend.url)}`,
+  });
+  await app.sees('This link is for another server');
+  expect(sentTo(otherBackend)).toBe('[]');
+
+  await app.press('Use this server');
+  await app.sees(`as ${owner.email}`);
+  await app.fill({ Password: PASSWORD });
+  await app.press('Sign in');
+  await app.openTab('Settings');
+  await app.sees('Owner One');
+  expect(sentTo(backend)).not.toContain(token);
+  for (const secret of [access_token, refresh_token]) expect(sentTo(otherBackend)).not.toContain(secret);
+});

@@ -1,0 +1,53 @@
+import { recordedReleases, restorePhone } from '../fixtures/storedPhone';
+import { openApp } from '../support/app';
+import { leaksSeenBy, serveTests } from '../support/backend';
+import { sendReport, signIn, signOut, untilSent } from '../support/steps';
+
+const backend = serveTests();
+
+test.each(recordedReleases())('what release %s stored opens offline and is sent whole', async (release) => {
+  const org = await backend.newOrganization();
+  const tokens = { access_token: org.contractor.accessToken, refresh_token: org.contractor.refreshToken };
+  const phone = restorePhone(release, { backend, org, leak: await org.report(), tokens });
+  phone.ageFiles(400);
+  phone.setOnline(false);
+  const app = openApp(phone);
+  await app.sees('Pending upload');
+  phone.setOnline(true);
+  await app.until(() => phone.records('queue').length === 1, "only the other user's report to be left");
+  await app.seesNo('Pending upload');
+
+  await signOut(app);
+  await signIn(app, org.staff);
+  await untilSent(app);
+  await app.press('Open draft');
+  await sendReport(app);
+
+  const events = [
+    'reported',
+    'note',
+    'acknowledged',
+    'dispatched',
+    'arrived',
+    'repair_documented',
+    'completed',
+  ];
+  const report = {
+    roof_area_label: 'Gym roof',
+    severity: 'severe',
+    active_water: true,
+    reported_by: org.staff.id,
+  };
+  expect(await leaksSeenBy(org.admin)).toMatchObject([
+    {
+      timeline: events.map((type) => ({ type })),
+      crew_name: 'Truck 1',
+      notes: [{ body: 'Bring the long ladder' }],
+      repairs: [{ source_category: 'membrane', work_performed: 'Welded a patch', labor_hours: 1.5 }],
+      photos: [{ kind: 'after' }],
+    },
+    { ...report, description: 'Water over the bleachers', photos: { length: 2 } },
+    { ...report, description: 'Left as a draft', photos: { length: 1 } },
+  ]);
+  expect([...['drafts', 'refusals'].flatMap(phone.records), ...phone.keptFiles()]).toEqual([]);
+});

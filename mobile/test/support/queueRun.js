@@ -1,0 +1,85 @@
+import { PASSWORD } from '../../../test/support/accounts';
+import { createClient } from '../../../test/support/client';
+import { makeJpeg } from '../../../test/support/jpeg';
+import { writeToCache } from '../hardware/fileSystem';
+import { createPhone } from '../hardware/phone';
+import { startRun } from '../hardware/run';
+
+const MODULES = [
+  'api/signedRequest',
+  'api/tokens',
+  'context/unsentSlice',
+  'database/draftKeeper',
+  'database/drafts',
+  'database/photoCache',
+  'database/records',
+  'database/replay',
+  'database/replyCache',
+  'database/unsentPhotos',
+];
+
+const loadModules = (run) =>
+  run.load(() => Object.assign({}, ...MODULES.map((name) => jest.requireActual(`../../${name}`))));
+
+export const writeTo = (leak, action, body = {}, photos = []) => ({
+  action,
+  leak_id: leak.id,
+  title: action,
+  body,
+  photos,
+});
+
+export const reportWrite = (org, fields, photos = []) =>
+  writeTo(
+    { id: null },
+    'report',
+    org.reportBody({ ...fields, client_id: undefined, photo_count: photos.length }),
+    photos,
+  );
+
+/** A new phone on which `person` has signed in. */
+export async function signedInPhone({ email }, { url: server }) {
+  const reply = await createClient(server).post('/auth/login', { email, password: PASSWORD });
+  const phone = Object.assign(createPhone(), { account: { server, userId: reply.user.id } });
+  const { saveTokens, saveSession } = loadModules(startRun(phone));
+  await saveTokens(phone.account, reply);
+  await saveSession({ server, user: reply.user });
+  return phone;
+}
+
+/** A run of the app without its screens: the real drafts, queue, replay and API client. */
+export function startQueueRun(phone) {
+  const { account } = phone;
+  const run = startRun(phone);
+  const app = loadModules(run);
+  const replay = app.createReplay(account);
+  run.onKill(replay.stop);
+
+  const state = { session: { server: account.server, user: { id: account.userId } } };
+  const live = { flush: replay.flush, showUnsent: () => app.readUnsentWork(account) };
+  const dispatch = (thunk) => thunk(dispatch, () => state, { live });
+
+  /** Does what a form does: saves a draft, adds each of `photos` (`{ kind, width }`) to it, and queues the write. */
+  async function submit({ photos = [], body, ...about }, resumed) {
+    const keeper = app.createDraftKeeper(account, about, {}, resumed);
+    const values = { photos: [], ...resumed?.values, ...body, edits: (resumed?.values.edits ?? 0) + 1 };
+    await keeper.save(values);
+    for (const { kind, width } of photos.slice(values.photos.length)) {
+      const picked = writeToCache(phone, 'jpg', await run.whileAlive(makeJpeg({ width, height: 16 })));
+      values.photos.push(await app.keepPhoto(picked, kind));
+      await keeper.save(values);
+    }
+    await keeper.close(({ id, client_id }) => {
+      const write = {
+        ...about,
+        body,
+        values,
+        photos: values.photos,
+        client_id: app.writeIdOf(about, client_id),
+      };
+      return dispatch(app.queueWrites([write], id));
+    });
+  }
+
+  return { ...run, ...app, flush: replay.flush, unsentWork: live.showUnsent, submit };
+}
