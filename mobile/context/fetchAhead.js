@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../domain/time.js';
 import { cachePhoto } from '../database/photoCache';
 import { listFilter } from '../utils/leakLists';
 import { coalesced } from '../utils/promises';
@@ -6,6 +7,8 @@ import { leakQueries } from './leakQueries';
 
 const PAUSE_MS = 1500;
 const JOB_STATUSES = ['acknowledged', 'dispatched'];
+// A building's access notes can change while its leaks keep their versions.
+const SITE_FACTS_KEEP_MS = 10 * MINUTE_MS;
 const MOST_JOBS = 100;
 const FRESH = { subscribe: false, forceRefetch: true };
 
@@ -13,6 +16,7 @@ const { leakList, leak, crews } = leakQueries.endpoints;
 
 /** Fetches what a user will need with no signal: buildings, unfinished leaks, and a contractor's jobs in full. */
 export function createFetchAhead(account, dispatch, getState) {
+  const fetchedAt = new Map();
   let timer = null;
 
   async function fetchList(tab, crew) {
@@ -26,8 +30,11 @@ export function createFetchAhead(account, dispatch, getState) {
   }
 
   async function fetchJob({ id, version }) {
-    const cached = leak.select(id)(getState()).data;
-    const details = cached?.version >= version ? cached : await dispatch(leak.initiate(id, FRESH)).unwrap();
+    let details = leak.select(id)(getState()).data;
+    if (!(details?.version >= version && Date.now() - fetchedAt.get(id) < SITE_FACTS_KEEP_MS)) {
+      details = await dispatch(leak.initiate(id, FRESH)).unwrap();
+      fetchedAt.set(id, Date.now());
+    }
     for (const photo of details.photos) {
       await cachePhoto(account, photo.id, 'thumb');
       await cachePhoto(account, photo.id);

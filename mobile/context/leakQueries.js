@@ -1,7 +1,7 @@
 import { leakAccepted } from './latestLeaksSlice';
 import { KEPT, pagedList, serverData, wholeList } from './serverData';
 
-// No tags here: invalidating a query that is not on screen would drop it from the offline cache.
+// A change to a leak invalidates no tag, since that would drop the queries that are not on screen.
 export const leakQueries = serverData.injectEndpoints({
   endpoints: (build) => ({
     leakList: build.infiniteQuery({ ...pagedList('/leaks'), ...KEPT }),

@@ -13,7 +13,7 @@ import { restoreCached } from './keepForOffline';
 import { leaksChanged, leaksForgotten } from './latestLeaksSlice';
 import { showAccepted } from './leakQueries';
 import { preferencesRestored } from './preferencesSlice';
-import { serverData } from './serverData';
+import { KEPT, serverData } from './serverData';
 import { isUnsentWorkKey, readUnsentWork, unsentLoaded } from './unsentSlice';
 
 // The tab that queued a write sends it. Another takes over only if it is still there after this long.
@@ -55,18 +55,15 @@ export function goLive(
   });
 
   function onNews(news) {
-    const isContractor = getState().session.user.role === 'contractor';
-    const scopeChanged =
-      news.reload || (isContractor && news.items.some(({ type }) => type === 'reassigned'));
-    if (scopeChanged) {
+    if (news.reload) {
       cache.clear();
       dispatch(leaksForgotten());
-      dispatch(serverData.util.resetApiState());
+      dispatch(serverData.util.invalidateTags(KEPT.providesTags));
     }
     dispatch(unreadCounted(news.unread));
     dispatch(announce(news.items));
     if (news.changed.length > 0) dispatch(leaksChanged(news.changed));
-    if (scopeChanged || news.reconnected) {
+    if (news.reload || news.reconnected) {
       dispatch(reconnected());
       reloadUser();
       replay.flush();

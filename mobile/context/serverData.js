@@ -14,12 +14,13 @@ export const serverData = createApi({
       (error) => ({ error: { ...error, message: error.message } }),
     ),
   refetchOnMountOrArgChange: true,
-  tagTypes: ['Building', 'Company', 'Person', 'Invite'],
+  invalidationBehavior: 'immediately',
+  tagTypes: ['InScope', 'Building', 'Company', 'Person', 'Invite'],
   endpoints: () => ({}),
 });
 
-/** For endpoints whose replies must still be there when the signal has gone. */
-export const KEPT = { keepUnusedDataFor: WEEK_SECONDS };
+/** For replies that must still be there when the signal has gone. Only a change in what the user may see drops them. */
+export const KEPT = { keepUnusedDataFor: WEEK_SECONDS, providesTags: ['InScope'] };
 
 const isList = ({ data }) => Array.isArray(data?.items);
 

@@ -21,7 +21,7 @@ export function useReportForm(buildings, link = {}) {
   const position = usePosition(user.role === 'staff');
 
   const draft = useQueuedForm({
-    schema: reportFormSchema,
+    schema: reportFormSchema(buildingOf),
     about: { action: 'report', leak_id: null, title: 'Leak report' },
     blank: {
       building_id: building?.id ?? null,
@@ -65,5 +65,5 @@ export function useReportForm(buildings, link = {}) {
     return clientId;
   }
 
-  return { ...draft, position, submit, buildingOf, isPlacardForeign: Boolean(link.building) && !building };
+  return { ...draft, position, submit, isPlacardForeign: Boolean(link.building) && !building };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { uniqueById } from '../utils/leakLists';
 
@@ -21,7 +21,14 @@ export function useServerData(query, revision) {
     refetch();
   }, [inView, isFetching, isUninitialized, wanted, refetch]);
 
-  return { data: error?.status === 404 ? undefined : currentData, error, refresh: refetch };
+  return { data: error?.status === 404 ? undefined : currentData, error, isFetching, refresh: refetch };
+}
+
+/** Whether a form may take its first values from these queries: they have data, and no newer is on its way. */
+export function useLoaded(queries) {
+  const [wereCurrent, setWereCurrent] = useState(false);
+  if (!wereCurrent && queries.every((query) => query.data && !query.isFetching)) setWereCurrent(true);
+  return wereCurrent && queries.every((query) => query.data);
 }
 
 /** The same for a paged list: `data` is the items of every page so far. */

@@ -8,6 +8,7 @@ import { Waiting } from '../components/ui/Waiting';
 import { useBuilding, useCompanies } from '../hooks/useBuildings';
 import { usePeople } from '../hooks/usePeople';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useLoaded } from '../hooks/useServerData';
 import { useUser } from '../hooks/useSession';
 import { onlyIdOf, recordOptions } from '../utils/options';
 
@@ -86,7 +87,7 @@ export function BuildingForm({ route, navigation }) {
   const companies = useCompanies();
   const people = usePeople();
   const needed = [companies, people, ...(route.params?.id ? [building] : [])];
-  if (!needed.every((query) => query.data)) return <Waiting queries={needed} />;
+  if (!useLoaded(needed)) return <Waiting queries={needed} />;
   return (
     <Editor building={building} companies={companies.data} people={people.data} navigation={navigation} />
   );

@@ -4,6 +4,7 @@ import { TextField } from '../components/form/TextField';
 import { Waiting } from '../components/ui/Waiting';
 import { useCompanies } from '../hooks/useBuildings';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useLoaded } from '../hooks/useServerData';
 
 function Editor({ company, onSubmit }) {
   return (
@@ -30,7 +31,7 @@ function Editor({ company, onSubmit }) {
 export function Company({ route, navigation }) {
   const id = route.params?.id;
   const companies = useCompanies();
-  if (!companies.data) return <Waiting queries={[companies]} />;
+  if (!useLoaded([companies])) return <Waiting queries={[companies]} />;
   const submit = (values) => companies.save({ ...values, id }).then(() => navigation.goBack());
   return <Editor company={companies.data.find((company) => company.id === id)} onSubmit={submit} />;
 }

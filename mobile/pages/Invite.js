@@ -10,6 +10,7 @@ import { Waiting } from '../components/ui/Waiting';
 import { useBuildings, useCompanies } from '../hooks/useBuildings';
 import { useInvites } from '../hooks/usePeople';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useLoaded } from '../hooks/useServerData';
 import { useUser } from '../hooks/useSession';
 import { onlyIdOf } from '../utils/options';
 
@@ -31,6 +32,7 @@ export function Invite({ route, navigation }) {
   const user = useUser();
   const buildings = useBuildings();
   const companies = useCompanies();
+  const loaded = useLoaded([buildings, companies]);
   const { invite } = useInvites();
   const [created, setCreated] = useState(null);
 
@@ -41,7 +43,7 @@ export function Invite({ route, navigation }) {
       </Screen>
     );
   }
-  if (!buildings.data || !companies.data) return <Waiting queries={[buildings, companies]} />;
+  if (!loaded) return <Waiting queries={[buildings, companies]} />;
   const submit = (values) => invite({ email: values.email, ...accessOf(values) }).then(setCreated);
   return (
     <InviteForm

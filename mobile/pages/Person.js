@@ -9,6 +9,7 @@ import { Waiting } from '../components/ui/Waiting';
 import { useBuildings, useCompanies } from '../hooks/useBuildings';
 import { usePeople } from '../hooks/usePeople';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useLoaded } from '../hooks/useServerData';
 import { factsOf } from '../utils/leakFacts';
 
 function Editor({ person, save, onDone, ...choices }) {
@@ -45,7 +46,7 @@ function Editor({ person, save, onDone, ...choices }) {
 
 export function Person({ route, navigation }) {
   const queries = [usePeople(), useBuildings(), useCompanies()];
-  if (!queries.every((query) => query.data)) return <Waiting queries={queries} />;
+  if (!useLoaded(queries)) return <Waiting queries={queries} />;
   const [people, buildings, companies] = queries;
   const person = people.data.find(({ id }) => id === route.params.id);
   if (!person)

@@ -7,10 +7,12 @@ import { PhotoStrip } from '../components/ui/PhotoStrip';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useOnline } from '../hooks/useServerData';
+import { useUser } from '../hooks/useSession';
 import { useReportFate } from '../hooks/useUnsentWork';
 
 export function ReportReceipt({ route, navigation }) {
   const { unsent, leakId, draft } = useReportFate(route.params.id);
+  const { role } = useUser();
   const online = useOnline();
   const done = <Button kind="main" label="Done" onPress={() => navigation.popTo('Tabs')} />;
 
@@ -28,7 +30,7 @@ export function ReportReceipt({ route, navigation }) {
                   : `Added to leak ${leak.number}`
               }
             />
-            {leak.alert && <AlertProof leak={leak} />}
+            {leak.alert && role !== 'contractor' && <AlertProof leak={leak} />}
             <LeakHeading leak={leak} />
             <Button label="Open the leak" onPress={() => navigation.replace('LeakDetail', { id: leak.id })} />
           </Screen>

@@ -7,6 +7,7 @@ import { Waiting } from '../components/ui/Waiting';
 import { useBuilding } from '../hooks/useBuildings';
 import { useDocuments } from '../hooks/useDocuments';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useLoaded } from '../hooks/useServerData';
 
 function Editor({ building, area, save, navigation }) {
   const form = useSchemaForm(roofAreaSchema, area);
@@ -42,7 +43,7 @@ function Editor({ building, area, save, navigation }) {
 
 export function RoofArea({ route: { params }, navigation }) {
   const building = useBuilding(params.building);
-  if (!building.data) return <Waiting queries={[building]} />;
+  if (!useLoaded([building])) return <Waiting queries={[building]} />;
   const area = building.data.roof_areas.find(({ id }) => id === params.area);
   return <Editor building={building.data} area={area} save={building.saveRoofArea} navigation={navigation} />;
 }

@@ -12,7 +12,7 @@ import { useSession } from '../hooks/useSession';
 const NO_MAIL = {
   title: 'No mail was sent',
   message:
-    'This server has no mail set up. If you have an account, your link was saved on the server instead: ask the person who runs it.',
+    'This server has no mail set up. Your link was saved on the server instead: ask the person who runs it.',
 };
 
 export function SignIn({ navigation }) {
@@ -25,7 +25,7 @@ export function SignIn({ navigation }) {
     form.clearErrors();
     if (error) return form.setError('email', error.issues[0]);
     const { mail_configured } = await sendMagicLink(data);
-    const message = `If ${data.email} has an account, a sign-in link is on its way. It works once, for 15 minutes.`;
+    const message = `A sign-in link is on its way to ${data.email}. It works once, for 15 minutes.`;
     await dialog.tell(mail_configured ? { title: 'Check your mail', message } : NO_MAIL);
   }
 

@@ -4,8 +4,12 @@ import { AFTER_PHOTO_REQUIRED, actionSchemas, reportSchema } from '../../domain/
 
 // Forms whose values are not quite a request's body. Every other form uses the domain's schema as it is.
 
-/** The real client_id is the draft's. */
-export const reportFormSchema = z.preprocess((values) => ({ ...values, client_id: NIL }), reportSchema);
+/** The real client_id is the draft's. A draft's building counts only while `buildingOf` still finds it. */
+export const reportFormSchema = (buildingOf) =>
+  z.preprocess(
+    (values) => ({ ...values, client_id: NIL, building_id: buildingOf(values.building_id)?.id }),
+    reportSchema,
+  );
 
 /** The photos have no ids until they are uploaded. */
 export const repairFormSchema = actionSchemas.repair

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createContext, useRef, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/tokens';
+import { size, space } from '../../styles/tokens';
 import { useDialog } from '../modal/dialogContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -10,6 +10,9 @@ import { Screen } from '../ui/Screen';
 import { FieldViews } from './Field';
 
 export const SubmitForm = createContext(null);
+
+// An error can be about the field before it too.
+const ROOM_ABOVE_ERROR = 3.5 * size.touch;
 
 const LEAVE = {
   title: 'Leave without saving?',
@@ -44,7 +47,7 @@ export function FormScreen({ form, submitLabel, onSubmit, ready, mayLeave, probl
     for (const name of Object.keys(errors)) {
       views.get(name)?.measureLayout(content.current, (x, y) => {
         first = Math.min(first, y);
-        scroll.current?.scrollTo({ y: first - space.md });
+        scroll.current?.scrollTo({ y: Math.max(0, first - ROOM_ABOVE_ERROR) });
       });
     }
   }

@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { shared } from '../../styles/shared';
-import { useDialog } from '../modal/dialogContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { PhotoStrip } from '../ui/PhotoStrip';
@@ -10,19 +10,19 @@ import { Field } from './Field';
 const CAMERA_DENIED = {
   title: 'The camera is not allowed',
   message: 'You can allow it in the phone’s settings, or choose photos from the gallery instead.',
-  yes: 'Open gallery',
 };
 
 /** The form's photos of one kind. `picker` comes from usePhotoPicker. */
 export function PhotoField({ picker, kind, label, optional }) {
-  const dialog = useDialog();
+  const [cameraDenied, setCameraDenied] = useState(false);
   const { field, fieldState } = useController({ name: 'photos' });
   const status = picker.status.kind === kind ? picker.status : {};
   const isFull = field.value.length >= picker.limit;
 
   async function openCamera() {
-    if (await picker.mayUseCamera()) await picker.fromCamera(kind);
-    else if (await dialog.ask(CAMERA_DENIED)) await picker.fromGallery(kind);
+    const allowed = await picker.mayUseCamera();
+    setCameraDenied(!allowed);
+    if (allowed) await picker.fromCamera(kind);
   }
 
   const source = (icon, name, onPress) => (
@@ -49,6 +49,11 @@ export function PhotoField({ picker, kind, label, optional }) {
         {source('camera', 'Camera', openCamera)}
         {source('images', 'Gallery', () => picker.fromGallery(kind))}
       </View>
+      {cameraDenied && !isFull && (
+        <Notice tone="amber" {...CAMERA_DENIED}>
+          <Button label="Open gallery" onPress={() => picker.fromGallery(kind)} />
+        </Notice>
+      )}
       <Notice tone="red" message={status.problem} />
     </Field>
   );

@@ -40,7 +40,10 @@ function Step({ label, by, at }) {
 /** How far the alert got. A step that was never confirmed is left out once a later one is known. */
 export function AlertProof({ leak: { alert, building, status } }) {
   const steps = [
-    { label: `Sent to ${building.contractor_name}: ${alert.told.join(', ')}`, at: alert.sent_at },
+    {
+      label: [`Sent to ${building.contractor_name}`, alert.told.join(', ')].filter(Boolean).join(': '),
+      at: alert.sent_at,
+    },
     ...(alert.mailed_at ? [{ label: 'Mailed', at: alert.mailed_at }] : []),
     { label: 'Reached a contractor’s device', at: alert.delivered_at },
     { label: 'Seen', by: alert.seen_by, at: alert.seen_at },

@@ -105,6 +105,7 @@ export function LeakList({ openId, onOpen }) {
   return (
     <ListScreen
       list={home.list}
+      listKey={home.tab}
       renderItem={renderItem}
       top={<TabStrip tabs={tabs} current={home.tab} onChange={home.showTab} />}
       header={header}

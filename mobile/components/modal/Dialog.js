@@ -1,12 +1,13 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { shared } from '../../styles/shared';
 import { color, size, space } from '../../styles/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { Modal } from './Modal';
 
 export function Dialog({ title, yes = 'OK', no, onAnswer, children }) {
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => onAnswer(false)}>
+    <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
       <View style={styles.scrim}>
         <View style={[shared.card, styles.dialog]}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.words}>

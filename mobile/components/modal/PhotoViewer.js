@@ -1,4 +1,4 @@
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUris } from '../../hooks/usePhotoUris';
@@ -6,6 +6,7 @@ import { shared } from '../../styles/shared';
 import { color, space } from '../../styles/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { Modal } from './Modal';
 
 export function PhotoViewer({ photos, index, onShow, onClose }) {
   const insets = useSafeAreaInsets();
@@ -22,9 +23,8 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
 
   return (
     <Modal
-      statusBarTranslucent
       aria-label="Photos"
-      supportedOrientations={['portrait', 'landscape']}
+
       onRequestClose={onClose}
     >
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shared } from '../../styles/shared';
+import { color, space } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 /** A row that opens something. It is a card of its own, unless it is `bare` inside another. */
 export function ListRow({ icon, tone = 'blue', title, bold = true, detail, bare, children, ...props }) {
   return (
-    <Touchable style={[shared.row, !bare && shared.card]} {...props}>
+    <Touchable style={[shared.row, bare ? styles.bare : shared.card]} {...props}>
       {icon && <Icon name={icon} tone={tone} />}
       <View style={[shared.fill, shared.stack]}>
         <View style={shared.tightStack}>
@@ -24,3 +25,7 @@ export function ListRow({ icon, tone = 'blue', title, bold = true, detail, bare,
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  bare: { paddingTop: space.sm, borderTopWidth: 1, borderColor: color.divider },
+});

@@ -10,8 +10,11 @@ import { Waiting } from './Waiting';
 
 const Gap = () => <View style={styles.gap} />;
 
-/** A screen for a list from useServerData or usePagedData. `top` stays in place, and `header` scrolls with the rows. */
-export function ListScreen({ list, renderItem, top, header, empty, footer }) {
+/**
+ * A screen for a list from useServerData or usePagedData. `top` stays in place, and `header` scrolls with the rows.
+ * A new `listKey` starts at the top again.
+ */
+export function ListScreen({ list, listKey, renderItem, top, header, empty, footer }) {
   const online = useOnline();
   const [pulling, setPulling] = useState(false);
 
@@ -25,6 +28,7 @@ export function ListScreen({ list, renderItem, top, header, empty, footer }) {
     <ScreenFrame footer={footer}>
       {top}
       <FlatList
+        key={listKey}
         data={list.data}
         renderItem={({ item }) => renderItem(item)}
         contentContainerStyle={[shared.column, styles.rows]}
