@@ -1,21 +1,38 @@
 #!/usr/bin/env node
+import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
-import { appLinks } from '../domain/appLinks.js';
+import { COMMANDS, helpText, usageOf } from './commands/index.js';
 import { readSettings } from './settings.js';
-import { startServer } from './start.js';
 
-async function serve() {
-  const server = await startServer(readSettings(process.env));
-  // A mail server that hangs would otherwise keep the process alive.
-  const stop = () => server.close().then(() => process.exit());
-  process.on('SIGTERM', stop).on('SIGINT', stop);
-  console.log(`Roof Leak Reporting is running at ${appLinks(server.url).home()}`);
+const OPTIONS = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } };
+
+function fail(exitCode, message) {
+  console.error(message);
+  process.exit(exitCode);
 }
 
-try {
-  parseArgs({ options: {} });
-  await serve();
-} catch (error) {
-  console.error(`Cannot start: ${error.message}`);
-  process.exit(1);
+const misuse = (message) => fail(2, `${message}\nSee roof-leak --help.`);
+
+function readArguments() {
+  try {
+    return parseArgs({ options: OPTIONS, allowPositionals: true });
+  } catch (error) {
+    misuse(error.message.split('. ')[0]);
+  }
 }
+
+async function run(name = 'serve', ...operands) {
+  if (!Object.hasOwn(COMMANDS, name)) misuse(`Unknown command '${name}'`);
+  const command = COMMANDS[name];
+  if (operands.length !== command.operands.length) misuse(`Usage: roof-leak ${usageOf(name)}`);
+  try {
+    console.log(await command.run(readSettings(process.env), ...operands));
+  } catch (error) {
+    fail(1, `${command.failure}: ${error.message || error.code}`);
+  }
+}
+
+const { values, positionals } = readArguments();
+if (values.help) console.log(helpText());
+else if (values.version) console.log(createRequire(import.meta.url)('../package.json').version);
+else await run(...positionals);

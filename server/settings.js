@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 
@@ -65,6 +65,20 @@ const environment = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
 });
 
+export const SETTING_MEANINGS = Object.entries({
+  'HOST, PORT': 'where it listens (127.0.0.1, 3000)',
+  PUBLIC_URL: 'the address that users open, for links in mail and QR codes',
+  DATA_DIR: 'the folder for the embedded database, photos and secret (./data)',
+  DATABASE_URL: 'postgres://… in place of the embedded database',
+  'SMTP_URL, MAIL_FROM': 'your mail server, and the sender',
+  TRUST_PROXY: 'the addresses of your reverse proxies',
+  ACCESS_TOKEN_SECONDS: "an access token's life (900)",
+  REMINDER_SECONDS: 'the wait before the reminder of an unacknowledged leak (14400)',
+  REALERT_SECONDS: 'the wait between alerts for an urgent one (900)',
+  RATE_LIMIT_FACTOR: 'multiplies every rate limit (1)',
+  LOG_LEVEL: `${LOG_LEVELS.join(', ')} (warn)`,
+});
+
 const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (match, letter) => letter.toUpperCase());
 
 /** The settings in `env`, in camel case. A blank one counts as not set. The error never repeats a value. */
@@ -77,3 +91,15 @@ export function readSettings(env) {
   if (error) throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}`).join('\n'));
   return Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value]));
 }
+
+const LOOPBACK_OF_WILDCARD = { '0.0.0.0': '127.0.0.1', '::': '::1' };
+
+export function urlOf(listeningHost, port) {
+  const host = LOOPBACK_OF_WILDCARD[listeningHost] ?? listeningHost;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+/** A rejection handler that names the setting to check. */
+export const blame = (setting) => (cause) => {
+  throw new Error(`check ${setting}: ${cause.message || cause.code}`, { cause });
+};

@@ -1,24 +1,14 @@
-import { isIPv6 } from 'node:net';
 import jwt from '@fastify/jwt';
 import { createApp } from './controllers/http/app.js';
 import { addRoutes } from './controllers/routes.js';
+import { prepareDataDir } from './data/dataDir.js';
 import { loadSecret } from './data/files.js';
 import { openPhotoFiles } from './data/photoFiles.js';
 import { openStore } from './data/store.js';
 import { createCredentials } from './services/credentials.js';
 import { startJobs } from './services/jobs.js';
 import { createMailer } from './services/mail/mailer.js';
-
-const LOOPBACK_OF_WILDCARD = { '0.0.0.0': '127.0.0.1', '::': '::1' };
-
-function urlOf(listeningHost, port) {
-  const host = LOOPBACK_OF_WILDCARD[listeningHost] ?? listeningHost;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-}
-
-const blame = (setting) => (cause) => {
-  throw new Error(`check ${setting}: ${cause.message || cause.code}`, { cause });
-};
+import { blame, urlOf } from './settings.js';
 
 /**
  * Migrates the database, listens, and starts the scheduled jobs.
@@ -26,6 +16,7 @@ const blame = (setting) => (cause) => {
  */
 export async function startServer(settings, { credentials } = {}) {
   const app = await createApp(settings);
+  await prepareDataDir(settings).catch(blame('DATA_DIR'));
   const photoFiles = await openPhotoFiles(settings.dataDir).catch(blame('DATA_DIR'));
   const secret = await loadSecret(settings.dataDir).catch(blame('DATA_DIR'));
   await app.register(jwt, { secret });

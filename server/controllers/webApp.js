@@ -7,13 +7,11 @@ import { Refusal } from '../refusals.js';
 
 const ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
 const HASHED = /^(_expo|assets)[\\/]/;
+const FOR_A_YEAR = 'public, max-age=31536000';
 const UNLISTED = { schema: { hide: true } };
 
 function setHeaders(reply, file) {
-  reply.header(
-    'cache-control',
-    HASHED.test(relative(ROOT, file)) ? 'public, max-age=31536000, immutable' : 'no-cache',
-  );
+  reply.header('cache-control', HASHED.test(relative(ROOT, file)) ? `${FOR_A_YEAR}, immutable` : 'no-cache');
 }
 
 export async function webAppRoutes(app) {
@@ -25,8 +23,11 @@ export async function webAppRoutes(app) {
     setHeaders,
   });
 
+  // Cacheable, so that the bare address opens the installed page when there is no network.
   for (const path of ['/', APP_BASE])
-    app.get(path, UNLISTED, (request, reply) => reply.redirect(`${APP_BASE}/`));
+    app.get(path, UNLISTED, (request, reply) =>
+      reply.header('cache-control', FOR_A_YEAR).redirect(`${APP_BASE}/`),
+    );
 
   app.get(`${APP_BASE}/*`, UNLISTED, ({ params }, reply) => {
     const path = params['*'];

@@ -4,6 +4,8 @@ import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { timeNow } from '../../domain/time.js';
 
+export const SECRET_FILE = 'secret';
+
 export const makePrivateFolder = (folder) => mkdir(folder, { recursive: true, mode: 0o700 });
 
 export const writeDurably = (file, content) => writeFile(file, content, { mode: 0o600, flush: true });
@@ -17,7 +19,7 @@ export async function syncFolder(folder) {
 
 /** The signing secret, made at the first start. Linking fails if the name exists, so racing starts agree. */
 export async function loadSecret(dataDir) {
-  const file = join(dataDir, 'secret');
+  const file = join(dataDir, SECRET_FILE);
   if (!existsSync(file)) {
     const draft = `${file}.${randomUUID()}`;
     await writeDurably(draft, randomBytes(48).toString('base64url'));

@@ -4,6 +4,10 @@ import { makePrivateFolder, syncFolder, writeDurably } from './files.js';
 
 export const storagePathOf = (photoId) => `photos/${photoId.slice(0, 2)}/${photoId}.jpg`;
 
+const thumbPathOf = (storagePath) => storagePath.replace(/\.jpg$/, '.thumb.jpg');
+
+export const filesOfPhoto = (storagePath) => [storagePath, thumbPathOf(storagePath)];
+
 /** The photos under DATA_DIR. A photo's thumbnail lies beside it. */
 export async function openPhotoFiles(dataDir) {
   const uploadFolder = join(dataDir, 'uploads');
@@ -12,10 +16,10 @@ export async function openPhotoFiles(dataDir) {
   await syncFolder(dataDir);
 
   const fileOf = (storagePath, size) =>
-    join(dataDir, size === 'thumb' ? storagePath.replace(/\.jpg$/, '.thumb.jpg') : storagePath);
+    join(dataDir, size === 'thumb' ? thumbPathOf(storagePath) : storagePath);
 
   const remove = (storagePath) =>
-    Promise.all(['full', 'thumb'].map((size) => rm(fileOf(storagePath, size), { force: true })));
+    Promise.all(filesOfPhoto(storagePath).map((path) => rm(join(dataDir, path), { force: true })));
 
   return {
     uploadFolder,

@@ -14,17 +14,30 @@ const LINK_MINUTES = 15;
 const deadLink = () =>
   new Refusal(401, 'dead_link', 'This link has expired or was already used. Ask for a new one.');
 
-export async function sendMagicLink(context, email) {
+async function createLink({ store, publicUrl }, email) {
   const token = newToken();
-  await context.store.write(null, (tx) =>
+  await store.write(null, (tx) =>
     insertRow(tx, 'magic_links', {
       token_hash: hashToken(token),
       email,
       expires_at: timeAfter(tx.now, LINK_MINUTES * MINUTE_MS),
     }),
   );
+  return appLinks(publicUrl).signIn(token);
+}
+
+/** For the operator, whose slip in an address must not create an account. */
+export async function createLinkForAccount(context, email) {
   const user = await findUserByEmail(context.store.read, email);
-  const mail = signInMail({ link: appLinks(context.publicUrl).signIn(token), minutes: LINK_MINUTES });
+  if (!user) throw new Error(`${email} has no account`);
+  requireActive(user);
+  return createLink(context, email);
+}
+
+export async function sendMagicLink(context, email) {
+  const link = await createLink(context, email);
+  const user = await findUserByEmail(context.store.read, email);
+  const mail = signInMail({ link, minutes: LINK_MINUTES });
   await sendAccountMail(context, user?.org_id, { to: email, ...mail });
   return { mail_configured: context.mailer.configured };
 }

@@ -1,0 +1,31 @@
+import { createReadStream } from 'node:fs';
+import Database from 'better-sqlite3';
+import { writeDurably } from '../files.js';
+import { sqliteFileIn } from '../store.js';
+
+function reading(file, work) {
+  const database = new Database(file, { fileMustExist: true });
+  try {
+    return work(database);
+  } finally {
+    database.close();
+  }
+}
+
+const photoPathsIn = (file) =>
+  reading(file, (database) => database.prepare('select storage_path from photos').pluck().all());
+
+export const sqliteBackup = ({ dataDir }) => ({
+  name: 'SQLite',
+  fileName: 'database.sqlite',
+  photoPaths: async () => photoPathsIn(sqliteFileIn(dataDir)),
+  isEmpty: async () => true,
+
+  async dump(file) {
+    // One read transaction. SQLite's page-by-page backup would start over at each write of the server.
+    reading(sqliteFileIn(dataDir), (database) => database.prepare('vacuum into ?').run(file));
+    return photoPathsIn(file);
+  },
+
+  load: (file) => writeDurably(sqliteFileIn(dataDir), createReadStream(file)),
+});
