@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../domain/time.js';
 import { cachePhoto } from '../database/photoCache';
-import { listFilter } from '../utils/leakLists';
+import { KEPT_PAGES, listFilter } from '../utils/leakLists';
 import { coalesced } from '../utils/promises';
 import { buildingQueries } from './buildingQueries';
 import { leakQueries } from './leakQueries';
@@ -21,11 +21,11 @@ export function createFetchAhead(account, dispatch, getState) {
 
   async function fetchList(tab, crew) {
     const filter = listFilter(getState().session.user, { tab, crew });
-    const first = await dispatch(leakList.initiate(filter, FRESH));
-    const wantsSecond = first?.data?.pages.length === 1 && first.data.pages[0].next_cursor;
-    const list = wantsSecond
-      ? await dispatch(leakList.initiate(filter, { subscribe: false, direction: 'forward' }))
-      : first;
+    let list = leakList.select(filter)(getState());
+    const pageCount = () => list?.data?.pages.length ?? 0;
+    if (pageCount() <= KEPT_PAGES) list = await dispatch(leakList.initiate(filter, FRESH));
+    if (pageCount() === 1 && list.hasNextPage)
+      list = await dispatch(leakList.initiate(filter, { subscribe: false, direction: 'forward' }));
     return list?.data?.pages.flatMap((page) => page.items) ?? [];
   }
 

@@ -1,9 +1,9 @@
 import { isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
+import { KEPT_PAGES } from '../utils/leakLists';
 import { leakAccepted, leaksChanged } from './latestLeaksSlice';
 import { serverData } from './serverData';
 
 const KEPT_ENDPOINTS = ['buildings', 'leakList', 'tabCounts', 'leak', 'crews', 'inbox'];
-const KEPT_PAGES = 2;
 
 const firstPages = ({ pages, pageParams }) => ({
   pages: pages.slice(0, KEPT_PAGES),

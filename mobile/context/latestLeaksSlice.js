@@ -3,11 +3,10 @@ import { createSlice } from '@reduxjs/toolkit';
 const MOST_ROWS = 500;
 
 function takeNewer(state, leaks) {
-  for (const leak of leaks) {
-    if (!(state.rows[leak.id]?.version >= leak.version)) state.rows[leak.id] = leak;
-  }
+  const newer = leaks.filter((leak) => !(state.rows[leak.id]?.version >= leak.version));
+  for (const leak of newer) state.rows[leak.id] = leak;
   for (const id of Object.keys(state.rows).slice(0, -MOST_ROWS)) delete state.rows[id];
-  state.changes += 1;
+  state.changes += newer.length;
 }
 
 const initialState = { rows: {}, writtenAt: {}, leakOfWrite: {}, changes: 0 };

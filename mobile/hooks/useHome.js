@@ -51,8 +51,9 @@ export function useHome() {
   const { data: leaks, loadMore } = list;
 
   // A building's header stands for all its leaks, so a grouped list is loaded whole.
+  // A list whose loaded leaks have all moved on has no end to scroll to.
   useEffect(() => {
-    if (grouped) loadMore?.();
+    if (grouped || leaks?.length === 0) loadMore?.();
   }, [grouped, loadMore, leaks]);
 
   const data = useMemo(() => {

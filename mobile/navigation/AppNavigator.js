@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { RefusalsDialog } from '../components/modal/RefusalsDialog';
 import { AlertBanner } from '../components/ui/AlertBanner';
 import { useBanner, useUnreadCount } from '../hooks/useAlerts';
@@ -32,6 +32,21 @@ function Overlays({ navigation }) {
   );
 }
 
+const Screens = memo(function Screens({ session }) {
+  return (
+    <Stack.Navigator screenOptions={HEADER_OPTIONS}>
+      {screensFor(session).map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={SCREENS[name].component}
+          options={{ title: SCREENS[name].title, headerShown: name !== 'Tabs' }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+});
+
 function SessionNavigator({ session, linksFor }) {
   const navigation = useNavigationContainerRef();
   const unread = useUnreadCount();
@@ -41,16 +56,7 @@ function SessionNavigator({ session, linksFor }) {
 
   return (
     <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ formatter }} {...links}>
-      <Stack.Navigator screenOptions={HEADER_OPTIONS}>
-        {screensFor(session).map((name) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={SCREENS[name].component}
-            options={{ title: SCREENS[name].title, headerShown: name !== 'Tabs' }}
-          />
-        ))}
-      </Stack.Navigator>
+      <Screens session={session} />
       <Overlays navigation={navigation} />
     </NavigationContainer>
   );

@@ -28,3 +28,15 @@ export function groupByBuilding(leaks) {
 export const uniqueById = (records) => [...new Map(records.map((record) => [record.id, record])).values()];
 
 export const titleOf = (leak) => `Leak ${leak.number}, ${leak.building_name}`;
+
+/** So many pages of a list are kept for use offline. A longer one is costly to fetch again. */
+export const KEPT_PAGES = 2;
+
+const PLACING_FIELDS = ['status', 'urgent', 'severity', 'crew_name', 'planned_arrival'];
+
+/** The highest version among the `changed` leaks that the server would put elsewhere than they are `listed`. */
+export function newestMisplaced(changed, listed) {
+  const byId = new Map(listed.map((leak) => [leak.id, leak]));
+  const hasMoved = (leak) => PLACING_FIELDS.some((field) => byId.get(leak.id)?.[field] !== leak[field]);
+  return Math.max(0, ...changed.filter(hasMoved).map((leak) => leak.version));
+}

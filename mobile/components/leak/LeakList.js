@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { LIMITS } from '../../../domain/limits.js';
+import { plural } from '../../../domain/text.js';
 import { useHome } from '../../hooks/useHome';
 import { useLeakActions } from '../../hooks/useLeakActions';
 import { useNow } from '../../hooks/useNow';
@@ -14,8 +16,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from '../ui/ListScreen';
 import { SearchBox } from '../ui/SearchBox';
 import { TabStrip } from '../ui/TabStrip';
-import { BuildingHeading } from './BuildingHeading';
 import { DraftList } from './DraftList';
+import { LeakCheckbox } from './LeakCheckbox';
 import { LeakRow } from './LeakRow';
 import { SelectionBar } from './SelectionBar';
 import { CrewFilter, TriageTools } from './TriageTools';
@@ -50,23 +52,24 @@ export function LeakList({ openId, onOpen }) {
   const { drafts, discardDraft } = useUnsentWork();
   const { start, openDraft } = useLeakActions();
   const isContractor = user.role === 'contractor';
-  const clearSelection = () => selection.keepOnly([]);
+  const { isTriage } = home;
 
-  const renderItem = (item) =>
-    item.leaks ? (
-      <BuildingHeading group={item} selectedIds={selection.ids} onSelect={selection.select} />
-    ) : (
-      <LeakRow
-        leak={item}
-        now={now}
-        step={isContractor ? nextStep(user, item) : undefined}
-        selected={selection.ids.has(item.id)}
-        isOpen={item.id === openId}
-        onOpen={onOpen}
-        onStep={start}
-        onSelect={home.isTriage ? selection.select : undefined}
-      />
-    );
+  const renderItem = useCallback(
+    (item) =>
+      item.leaks ? (
+        <LeakCheckbox leaks={item.leaks} label={item.heading} hint={plural(item.leaks.length, 'leak')} />
+      ) : (
+        <LeakRow
+          leak={item}
+          now={now}
+          step={isTriage ? nextStep(user, item) : undefined}
+          isOpen={item.id === openId}
+          onOpen={onOpen}
+          onStep={start}
+        />
+      ),
+    [now, isTriage, user, openId, onOpen, start],
+  );
 
   const header = (
     <>
@@ -77,10 +80,10 @@ export function LeakList({ openId, onOpen }) {
         <SearchBox label="Search number, building or place" value={home.search} onChange={home.setSearch} />
       )}
       {isContractor && home.tab !== 'open' && <CrewFilter crew={home.crew} onChange={home.setCrew} />}
-      {home.isTriage && home.leaks.length > 0 && (
+      {isTriage && home.leaks.length > 0 && (
         <TriageTools
           allSelected={selection.selected.length === home.leaks.length}
-          onSelectAll={(all) => (all ? selection.selectAll() : clearSelection())}
+          onSelectAll={(all) => (all ? selection.selectAll() : selection.clear())}
           grouped={home.grouped}
           onGroup={home.setGrouped}
         />
@@ -90,7 +93,7 @@ export function LeakList({ openId, onOpen }) {
 
   const footer = isContractor ? (
     selection.selected.length > 0 && (
-      <SelectionBar user={user} leaks={selection.selected} onAction={start} onClear={clearSelection} />
+      <SelectionBar user={user} leaks={selection.selected} onAction={start} onClear={selection.clear} />
     )
   ) : (
     <Button kind="main" icon="water" label="Report leak" onPress={() => navigation.navigate('ReportLeak')} />

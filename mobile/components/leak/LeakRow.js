@@ -6,11 +6,11 @@ import { color, size, space } from '../../styles/tokens';
 import { ACTION_LABELS } from '../../utils/leakActions';
 import { formatAge, formatSpan, formatTime } from '../../utils/time';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { LeakCheckbox } from './LeakCheckbox';
 import { LeakTags, isLive } from './LeakTags';
 import { PendingStrip } from './PendingStrip';
 
@@ -21,19 +21,18 @@ function crewLine({ crew_name, arrived_at, planned_arrival }) {
     : `${crew_name}, no arrival time yet`;
 }
 
-/** `step` is the leak's next action for this user, if there is one. With `onSelect` the row can be ticked. */
+/** In a triage list, `step` is the leak's next action, and the row can be ticked. */
 export const LeakRow = memo(function LeakRow({
   leak,
   now,
   step,
-  selected,
+
   isOpen,
   onOpen,
   onStep,
-  onSelect,
 }) {
   const thumbnail = leak.thumbnail_id ? { id: leak.thumbnail_id } : leak.photos?.[0];
-  const age = onSelect ? `Waiting ${formatSpan(leak.reported_at, now)}` : formatAge(leak.reported_at, now);
+  const age = step ? `Waiting ${formatSpan(leak.reported_at, now)}` : formatAge(leak.reported_at, now);
 
   return (
     <View
@@ -71,15 +70,7 @@ export const LeakRow = memo(function LeakRow({
       </Touchable>
       {step && (
         <View style={shared.row}>
-          {onSelect && (
-            <Chip
-              bare
-              role="checkbox"
-              aria-label={`Select leak ${leak.number}`}
-              checked={selected}
-              onPress={() => onSelect([leak], !selected)}
-            />
-          )}
+          <LeakCheckbox leaks={[leak]} aria-label={`Select leak ${leak.number}`} />
           <Button
             label={ACTION_LABELS[step]}
             aria-label={`${ACTION_LABELS[step]}: leak ${leak.number}`}

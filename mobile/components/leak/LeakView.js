@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useReadWhileInView } from '../../hooks/useAlerts';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useUser } from '../../hooks/useSession';
@@ -25,6 +26,8 @@ export function LeakView({ query }) {
   const { shareJobSheet } = useDocuments();
   useReadWhileInView(leak);
 
+  // What lies below the first screenful is drawn just after it, so that the leak opens sooner.
+  const drawsAll = useDeferredValue(true, false);
   const hasDetails = Boolean(leak.timeline);
   const isContractor = user.role === 'contractor';
   const step = nextStep(user, leak);
@@ -48,7 +51,8 @@ export function LeakView({ query }) {
       </ActionButtons>
       {hasDetails && !isContractor && isLive(leak) && <AlertProof leak={leak} />}
       <WhereAndWhat leak={leak} />
-      {hasDetails ? (
+      {!hasDetails && <Waiting queries={[{ ...query, data: undefined }]} />}
+      {hasDetails && drawsAll && (
         <>
           <SiteDetails
             leak={leak}
@@ -58,15 +62,13 @@ export function LeakView({ query }) {
           <Repairs leak={leak} />
           <Notes notes={leak.notes} />
         </>
-      ) : (
-        <Waiting queries={[{ ...query, data: undefined }]} />
       )}
       <ActionButtons leak={leak} actions={others.filter(comesLater)}>
         {isContractor && hasDetails && isLive(leak) && (
           <Button label="Share job sheet" onPress={() => shareJobSheet(leak)} style={shared.grow} />
         )}
       </ActionButtons>
-      {hasDetails && <Timeline entries={leak.timeline} />}
+      {hasDetails && drawsAll && <Timeline entries={leak.timeline} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useServerData';
 import { shared } from '../../styles/shared';
@@ -18,6 +18,8 @@ export function ListScreen({ list, listKey, renderItem, top, header, empty, foot
   const online = useOnline();
   const [pulling, setPulling] = useState(false);
 
+  const renderRow = useCallback(({ item }) => renderItem(item), [renderItem]);
+
   async function pull() {
     setPulling(true);
     await list.refresh();
@@ -30,7 +32,8 @@ export function ListScreen({ list, listKey, renderItem, top, header, empty, foot
       <FlatList
         key={listKey}
         data={list.data}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={renderRow}
+        strictMode
         contentContainerStyle={[shared.column, styles.rows]}
         ItemSeparatorComponent={Gap}
         ListHeaderComponentStyle={styles.header}
@@ -49,8 +52,9 @@ export function ListScreen({ list, listKey, renderItem, top, header, empty, foot
         ListFooterComponent={list.hasMore && !list.error ? <Waiting queries={[]} /> : null}
         refreshControl={<RefreshControl refreshing={pulling} onRefresh={pull} />}
         onEndReached={() => list.loadMore?.()}
-        initialNumToRender={8}
-        windowSize={7}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
     </ScreenFrame>
