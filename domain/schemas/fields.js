@@ -3,18 +3,26 @@ import { LIMITS } from '../limits.js';
 
 // With the u flag the surrogate range matches only halves that lack their pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
-const TYPED_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const TYPED_NUMBER = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
+// The most UTF-16 units that one character can take before it is normalized.
+const UNITS_PER_CHARACTER = 6;
 
 const string = (missing) =>
   z
     .string({ error: ({ input }) => (input === undefined || input === null ? missing : 'Must be text') })
     .refine((value) => !UNSTORABLE.test(value), 'Has a character that cannot be stored');
 
+const tooLong = (max) => `At most ${max.toLocaleString('en-US')} characters`;
+
+/** Normalizing a long run of accents takes quadratic time, so text that cannot fit `max` is left as it is. */
+const normalizedWithin = (max) => (value) =>
+  value.length > max * UNITS_PER_CHARACTER ? value : value.normalize();
+
 const boundedText = (max, missing) =>
   string(missing)
     .trim()
-    .normalize()
-    .refine((value) => [...value].length <= max, `At most ${max.toLocaleString('en-US')} characters`)
+    .overwrite(normalizedWithin(max))
+    .refine((value) => [...value].length <= max, tooLong(max))
     .meta({ maxLength: max });
 
 const isBlank = (value) => typeof value === 'string' && value.trim() === '';
@@ -29,7 +37,10 @@ export const text = (max, missing = 'Required') => boundedText(max, missing).min
 export const line = (max, missing) => text(max, missing).overwrite((value) => value.replace(/\s+/g, ' '));
 
 export const secret = (missing) =>
-  string(missing).min(1, missing).max(LIMITS.password, `At most ${LIMITS.password} characters`).normalize();
+  string(missing)
+    .min(1, missing)
+    .max(LIMITS.password, tooLong(LIMITS.password))
+    .overwrite(normalizedWithin(LIMITS.password));
 
 export const id = (invalid = 'Not a valid id') => z.guid(invalid).toLowerCase();
 

@@ -8,6 +8,9 @@ import { Refusal } from '../refusals.js';
 import { addPhoto, readPhoto } from '../services/photos.js';
 import { route } from './http/route.js';
 
+// An upload up to this size is read to its end, because a phone reads no refusal until it has sent all.
+const HOPELESS_BYTES = 5 * LIMITS.photoBytes;
+
 const BINARY = { type: 'string', format: 'binary' };
 const uploadSchema = photoFieldsSchema.extend({ file: z.custom(Boolean, 'Add a photo').meta(BINARY) });
 const jpegReply = {
@@ -35,6 +38,8 @@ export async function photoRoutes(app) {
   async function receiveForm(request) {
     if (!request.isMultipart())
       throw new Refusal(415, 'unsupported_type', 'Send the photo as multipart/form-data');
+    if (request.headers['content-length'] > HOPELESS_BYTES)
+      throw new app.multipartErrors.RequestFileTooLargeError();
     const { files, values } = await request
       .saveRequestFiles({ tmpdir: context.photoFiles.uploadFolder })
       .catch((error) => {

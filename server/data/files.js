@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { timeNow } from '../../domain/time.js';
 
 export const SECRET_FILE = 'secret';
+const MIN_SECRET_LENGTH = 32;
 
 export const makePrivateFolder = (folder) => mkdir(folder, { recursive: true, mode: 0o700 });
 
@@ -29,7 +30,9 @@ export async function loadSecret(dataDir) {
     await rm(draft);
     await syncFolder(dataDir);
   }
-  return readFile(file, 'utf8');
+  const secret = await readFile(file, 'utf8');
+  if (secret.length < MIN_SECRET_LENGTH) throw new Error(`${file} is damaged. Take it from a backup.`);
+  return secret;
 }
 
 /** Plain text, not MIME, so that the operator can copy a link straight out of the file. */

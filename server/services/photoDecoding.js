@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import { LIMITS } from '../../domain/limits.js';
 import { fieldRefusal, invalid } from '../refusals.js';
 
-const FORMATS = ['jpeg', 'png', 'webp'];
+// Checked first, because sharp parses all of an SVG, even a compressed one, just to tell its format.
+const JPEG_PNG_OR_WEBP = /^(\xff\xd8|\x89PNG|RIFF.{4}WEBP)/s;
 const THUMB_EDGE = 320;
 
 // Every photo is decoded once, so a cache would only hold memory.
@@ -23,10 +24,9 @@ const jpegWithin = (image, edge) =>
 
 async function decode(file) {
   const bytes = await readFile(file);
-  if (bytes.length === 0) refuseUnreadable();
+  if (!JPEG_PNG_OR_WEBP.test(bytes.toString('latin1', 0, 12))) refuseUnreadable();
   const image = sharp(bytes, { failOn: 'error', autoOrient: true, limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(refuseUnreadable);
-  if (!FORMATS.includes(format)) refuseUnreadable();
+  const { width, height } = await image.metadata().catch(refuseUnreadable);
   if (width * height > LIMITS.photoPixels) {
     throw fieldRefusal(
       413,

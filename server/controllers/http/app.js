@@ -19,6 +19,9 @@ const LOG_SERIALIZERS = {
   err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
 };
 
+// A line that cannot be written is dropped. On a full disk the logger's own writer would freeze the server.
+const LOG_STREAM = process.stdout.on('error', () => {});
+
 function securityHeaders({ publicUrl }) {
   const secure = Boolean(publicUrl?.startsWith('https:'));
   return {
@@ -59,7 +62,7 @@ function closeConnectionsOnceIdle(server) {
 /** Fastify with all that applies to every route. */
 export async function createApp(settings) {
   const app = Fastify({
-    logger: { level: settings.logLevel, serializers: LOG_SERIALIZERS },
+    logger: { level: settings.logLevel, serializers: LOG_SERIALIZERS, stream: LOG_STREAM },
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: LIMITS.bodyBytes,
     // Time to receive a request: enough for the largest photo on a poor link.

@@ -5,6 +5,8 @@ import pg from 'pg';
 
 const CHANNEL = 'roof_leak';
 const RECONNECT_MS = 500;
+// This link only listens, and by default a dead one is noticed after two hours.
+const PROBE_AFTER_MS = 10_000;
 // A payload holds 8,000 bytes, and a topic takes 37.
 const TOPICS_PER_PAYLOAD = 200;
 
@@ -14,7 +16,7 @@ export function joinPeers(config, { signals, log }) {
   const leaving = new AbortController();
 
   async function listenUntilLost() {
-    const client = new pg.Client(config);
+    const client = new pg.Client({ ...config, keepAliveInitialDelayMillis: PROBE_AFTER_MS });
     client.on('error', (error) => log.warn({ err: error }, 'Lost the link to other server processes'));
     client.on('notification', ({ payload }) => {
       const [senderId, ...topics] = payload.split(' ');
