@@ -1,14 +1,14 @@
-// Runs the API tests, or the test files given as arguments, on a throw-away PostgreSQL cluster.
+// Runs the API and operations tests, or the test files given as arguments, on a throw-away PostgreSQL cluster.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { startPostgresCluster } from '../test/support/postgres.js';
 
-const folder = join(import.meta.dirname, '../test/api');
-const apiTests = readdirSync(folder)
-  .filter((name) => name.endsWith('.test.js'))
-  .map((name) => join(folder, name));
+const apiTests = ['api', 'operations', 'operations/postgres']
+  .map((name) => join(import.meta.dirname, '../test', name))
+  .flatMap((folder) => readdirSync(folder).map((name) => join(folder, name)))
+  .filter((file) => file.endsWith('.test.js'));
 const chosen = process.argv.slice(2);
 
 const cluster = await startPostgresCluster();

@@ -4,12 +4,12 @@ import { stringify } from 'node:querystring';
 import { buffer } from 'node:stream/consumers';
 
 /** A multipart form of text fields and, for each Buffer, a file. */
-export function formOf(fields) {
+export function formOf(fields, { filename = 'photo.jpg', type = 'image/jpeg' } = {}) {
   const boundary = randomUUID();
   const parts = Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .flatMap(([name, value]) => {
-      const file = Buffer.isBuffer(value) ? '; filename="photo.jpg"\r\nContent-Type: image/jpeg' : '';
+      const file = Buffer.isBuffer(value) ? `; filename="${filename}"\r\nContent-Type: ${type}` : '';
       return [
         `--${boundary}\r\nContent-Disposition: form-data; name="${name}"${file}\r\n\r\n`,
         value,

@@ -1,12 +1,15 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
+
+// Only the superuser needs no password.
+const WHO_MAY_CONNECT = 'host all postgres 127.0.0.1/32 trust\nhost all all 127.0.0.1/32 scram-sha-256\n';
 
 const run = async (...command) => (await promisify(execFile)(...command)).stdout.trim();
 
@@ -26,7 +29,7 @@ export async function createDatabase(clusterUrl) {
   };
 }
 
-async function freePort() {
+export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();
@@ -66,6 +69,7 @@ export async function startPostgresCluster() {
 
   try {
     await tool('initdb', '--username', 'postgres', '--auth', 'trust', '--encoding', 'UTF8', '--no-sync');
+    await writeFile(join(env.PGDATA, 'pg_hba.conf'), WHO_MAY_CONNECT);
     await start();
   } catch (cause) {
     await removeFolder();

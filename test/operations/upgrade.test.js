@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { serve } from '../api/setup.js';
+import { emptyStorage, runCommand } from '../support/command.js';
+import { doCoreJob } from '../support/coreJob.js';
+import { clientOf, signIn, signUp } from '../support/index.js';
+
+const RELEASES = join(import.meta.dirname, '../fixtures/releases');
+const DATABASE = process.env.TEST_DATABASE_URL ? 'postgres' : 'sqlite';
+
+/** `reply` without the fields that were added after `old` was recorded. */
+function asOf(old, reply) {
+  if (Array.isArray(reply)) return reply.map((item, index) => asOf(old?.[index], item));
+  if (!old || typeof old !== 'object') return reply;
+  return Object.fromEntries(Object.keys(old).map((key) => [key, asOf(old[key], reply?.[key])]));
+}
+
+for (const release of (await readdir(RELEASES)).filter((name) => /^\d/.test(name))) {
+  test(`the data that ${release} stored on ${DATABASE} opens, and the work goes on`, async (t) => {
+    const backup = join(RELEASES, release, DATABASE);
+    const readJson = async (name) => JSON.parse(await readFile(join(backup, name), 'utf8'));
+    const { refresh_token, invite, repeat, replies } = await readJson('expected.json');
+    const storage = await emptyStorage(t);
+    await runCommand(storage, 'restore', backup);
+
+    // The clock is set back to the day of the backup, so that nothing has expired or escalated.
+    const CLOCK_AHEAD_MS = Date.parse((await readJson('backup.json')).taken_at) - Date.now();
+    const { server, anonymous } = await serve({ ...storage, CLOCK_AHEAD_MS }, t);
+    const people = { staff: clientOf(server.url, await anonymous.post('/auth/refresh', { refresh_token })) };
+
+    for (const { role, path, body } of replies) {
+      const user = (people[role] ??= await signIn(server.url, `${role}@example.com`));
+      assert.deepEqual(asOf(body, await user.get(path)), body);
+      for (const { id, storage_path } of body.photos ?? [])
+        assert.deepEqual(await user.get(`/photos/${id}`), await readFile(join(backup, storage_path)));
+    }
+
+    const invited = await signUp(server.url, invite.email);
+    assert.equal((await invited.post('/invites/redeem', { code: invite.code })).role, 'staff');
+    assert.equal((await people.staff.post('/leaks', repeat.body)).id, repeat.leak_id);
+    const [newest] = (await people.admin.get('/leaks')).items;
+    const { number } = await doCoreJob({ ...people, building: { id: repeat.body.building_id } });
+    assert.equal(number, newest.number + 1);
+  });
+}

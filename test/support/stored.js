@@ -1,0 +1,33 @@
+import Database from 'better-sqlite3';
+import pg from 'pg';
+import { sqliteFileIn } from '../../server/data/store.js';
+
+async function openPostgres(connectionString) {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  const query = async (text) => (await client.query(text)).rows;
+  const tables = await query(`select tablename as name from pg_tables where schemaname = 'public'`);
+  const columns = tables.map(({ name }) => `(select json_agg(t order by ctid) from ${name} t) as ${name}`);
+  return { query, allRows: async () => (await query(`select ${columns}`))[0], close: () => client.end() };
+}
+
+function openSqlite(file) {
+  const database = new Database(file, { readonly: true });
+  const query = (text) => database.prepare(text).all();
+  const tables = query(`select name from sqlite_master where type = 'table'`).map(({ name }) => [
+    name,
+    database.prepare(`select * from ${name}`),
+  ]);
+  const allRows = () => Object.fromEntries(tables.map(([name, rows]) => [name, rows.all()]));
+  return { query, allRows, close: () => database.close() };
+}
+
+/** Lets `look({ query, allRows })` read a test server's database directly. */
+export async function inDatabase({ databaseUrl, dataDir }, look) {
+  const database = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(sqliteFileIn(dataDir));
+  try {
+    return await look(database);
+  } finally {
+    await database.close();
+  }
+}
