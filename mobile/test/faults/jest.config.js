@@ -2,6 +2,7 @@ const { projects, testTimeout } = require('../../jest.config');
 
 module.exports = {
   ...projects[0],
+  displayName: 'faults',
   testMatch: ['<rootDir>/test/faults/*.test.js'],
   globals: { FAULT_SCHEDULES: 1200 },
   testTimeout,

@@ -20,7 +20,7 @@ export function expectedOutcome({ leaks, jobs }) {
 
   return {
     leaks: [...new Set(jobs.map((job) => job.leak))].sort().map(leakOf),
-    phone: { queue: [], drafts: [], refusals: [], files: [], signOuts: 0 },
+    phone: { queue: [], drafts: [], refusals: [], files: [], signOuts: 0, stalled: false },
   };
 }
 
@@ -32,7 +32,7 @@ export async function startingPosition({ observer }) {
 }
 
 /** What the phone holds, and every leak that has changed since `position`. */
-export async function actualOutcome({ observer }, position, phone, signOuts) {
+export async function actualOutcome({ observer }, position, phone, { signOuts, stalled }) {
   const news = await observer.get('/notifications', { after: position, changes: true, limit: 200 });
 
   async function leakOf({ id }) {
@@ -53,6 +53,6 @@ export async function actualOutcome({ observer }, position, phone, signOuts) {
   const [queue, drafts, refusals] = ['queue', 'drafts', 'refusals'].map(phone.records);
   return {
     leaks: leaks.sort((a, b) => a.description.localeCompare(b.description)),
-    phone: { queue, drafts, refusals, files: phone.keptFiles(), signOuts },
+    phone: { queue, drafts, refusals, files: phone.keptFiles(), signOuts, stalled },
   };
 }

@@ -81,6 +81,7 @@ export async function runSchedule(seed, { org, backend, count, ...linkOptions })
     await Promise.all([inApp(flush), secondReplay(), ...replays]);
     if (phone.records('queue').length === 0) break;
   }
+  const stalled = phone.records('queue').length > 0;
   await lateDeliveries();
 
   // A kill between taking a photo and saving its draft leaves a file that nothing names. A later start removes it.
@@ -90,7 +91,7 @@ export async function runSchedule(seed, { org, backend, count, ...linkOptions })
   phone.ageFiles(8);
   await inApp(flush);
 
-  const actual = await actualOutcome(plan, position, phone, signOuts);
+  const actual = await actualOutcome(plan, position, phone, { signOuts, stalled });
   await phone.discard();
   return { seed, expected: expectedOutcome(plan), actual };
 }

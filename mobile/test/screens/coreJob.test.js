@@ -5,7 +5,16 @@ import { readUri } from '../hardware/fileSystem';
 import { createPhone } from '../hardware/phone';
 import { openApp } from '../support/app';
 import { leaksSeenBy, serveTests } from '../support/backend';
-import { connect, DESCRIPTION, openAs, openLeak, sendReport, startReport, untilSent } from '../support/steps';
+import {
+  connect,
+  DESCRIPTION,
+  openAs,
+  openLeak,
+  sendReport,
+  startReport,
+  untilListening,
+  untilSent,
+} from '../support/steps';
 
 const backend = serveTests();
 
@@ -56,6 +65,7 @@ async function join(name, { email, code }) {
   await app.fill({ 'Invite code': code });
   await app.press('Join');
   await app.sees('No leaks reported yet');
+  await untilListening(app);
   return app;
 }
 

@@ -21,6 +21,15 @@ test('a placard link opens the filled form after a sign-in', async () => {
   expect([await app.isChosen('Gym roof'), await app.isChosen('Library roof')]).toEqual([false, true]);
 });
 
+test('a link to a leak opens it in an app that is already running', async () => {
+  const org = await backend.newOrganization();
+  const leak = await org.report();
+  const app = await openAs(org.contractor, backend);
+  app.receiveLink(links.leak(leak.id));
+  await app.sees('Timeline');
+  expect(app.shows(leak.description)).toBe(true);
+});
+
 test('a sign-in link for another server sends nothing anywhere until the user agrees', async () => {
   const [org, { owner }] = await Promise.all([backend.newOrganization(), otherBackend.newOrganization()]);
   await owner.post('/auth/magic-link', { email: owner.email });

@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import safeArea from 'react-native-safe-area-context/jest/mock';
 import { eventually } from '../../../test/support/wait';
 import '../hardware/dateDialogs';
@@ -106,6 +106,7 @@ export function openApp(phone, options) {
       for (const node of element.findAll(({ type, props }) => type === 'View' && props.onLayout))
         fireEvent(node, 'layout', { nativeEvent: { layout: SCREEN } });
     },
+    receiveLink: (url) => Linking.addEventListener.mock.lastCall[1]({ url }),
     isChosen: async (name) => (await control('radio', name)).props.accessibilityState.checked,
     valueIn: async (label) => (await field(label)).props.value,
     async fill(values) {

@@ -15,11 +15,16 @@ export async function signIn(app, { email }) {
   await app.press('Sign in');
 }
 
+/** A new phone is alerted to what happens after its first poll. */
+export const untilListening = (app) =>
+  app.until(() => app.phone.records('channel').length > 0, 'the first poll');
+
 /** The app on a new phone, signed in and holding what it needs to work offline. */
 export async function openAs(person, backend, phone = createPhone()) {
   const app = openApp(phone);
   await connect(app, backend.url);
   await signIn(app, person);
+  await untilListening(app);
   await app.until(() => phone.records('cache').some((entry) => entry.endpointName === 'buildings'));
   return app;
 }
