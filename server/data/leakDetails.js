@@ -62,20 +62,24 @@ const timeline = statement((query, $) =>
 export const timelineOf = async (db, leakId) =>
   (await timeline(db, { leakId })).map(({ details, ...event }) => ({ ...details, ...event }));
 
-const earlier = statement((query, $, shared) =>
-  paged(query.selectFrom('leaks').select(ROW_COLUMNS).where(shared, '=', $.id), $, ORDERS.newest, true),
-);
-
-/** The latest leaks before `leak` that have the same value in the column `shared`. */
-export const leaksBefore = (db, leak, shared, rows) =>
-  earlier(db, { id: leak[shared], cursor0: leak.reported_at, cursor1: leak.number, rows }, shared);
-
-const areaRepair = rowStatement((query, $) =>
+const leaksAt = (query, $, sameArea) =>
   query
     .selectFrom('leaks')
+    .where('building_id', '=', $.building_id)
+    .$if(sameArea, (leaks) => leaks.where('roof_area_id', '=', $.roof_area_id));
+
+const earlier = statement((query, $, sameArea) =>
+  paged(leaksAt(query, $, sameArea).select(ROW_COLUMNS), $, ORDERS.newest, true),
+);
+
+/** The latest leaks before `leak` in its building or, with `sameArea`, in its roof area. */
+export const leaksBefore = (db, { building_id, roof_area_id, reported_at, number }, { sameArea, rows }) =>
+  earlier(db, { building_id, roof_area_id, cursor0: reported_at, cursor1: number, rows }, sameArea);
+
+const areaRepair = rowStatement((query, $) =>
+  leaksAt(query, $, true)
     .innerJoin('repairs', 'repairs.leak_id', 'leaks.id')
     .select('repairs.id')
-    .where('roof_area_id', '=', $.roof_area_id)
     .where('leaks.id', '!=', $.id)
     .where('documented_at', '>=', $.since)
     .where('documented_at', '<=', $.reported_at)
@@ -84,5 +88,5 @@ const areaRepair = rowStatement((query, $) =>
 );
 
 /** Whether the leak's roof area was repaired between `since` and the report. */
-export const wasAreaRepaired = async (db, { id, roof_area_id, reported_at }, since) =>
-  Boolean(await areaRepair(db, { id, roof_area_id, reported_at, since }));
+export const wasAreaRepaired = async (db, { id, building_id, roof_area_id, reported_at }, since) =>
+  Boolean(await areaRepair(db, { id, building_id, roof_area_id, reported_at, since }));

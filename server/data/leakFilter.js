@@ -1,12 +1,9 @@
 import { sql } from 'kysely';
 import { foldText } from '../../domain/text.js';
-import { rowStatement } from './engine/statement.js';
-import { countUpTo } from './paging.js';
 import { nameKey } from './rows.js';
-import { hasOwnBuildings, inScope, ownBuildingIds, scopeValues } from './scope.js';
+import { inScope, scopeValues } from './scope.js';
 
 const LEAK_NUMBER = /^(?:leak ?)?#? ?(\d{1,15})$/;
-const MANY_BUILDINGS = 150;
 
 const CONDITIONS = {
   q: ($) =>
@@ -18,37 +15,40 @@ const CONDITIONS = {
     sql`exists (select 1 from repairs where leak_id = leaks.id and source_category = ${$.source_category})`,
 };
 
+export const conditionsOf = (filter) => Object.keys(CONDITIONS).filter((name) => filter[name]);
+
 function searchValues(q) {
   const text = foldText(q);
   const digits = LEAK_NUMBER.exec(text)?.[1];
   return { pattern: `%${text.replace(/[!%_]/g, '!$&')}%`, number: digits ? Number(digits) : null };
 }
 
-const buildingCount = rowStatement((query, $, role) =>
-  countUpTo(query, query.selectFrom(ownBuildingIds(role, $).as('own')), MANY_BUILDINGS),
-);
+const numbered = (name, list) => Object.fromEntries(list.map((value, index) => [name + index, value]));
 
-export const hasManyBuildings = async (db, user) =>
-  hasOwnBuildings(user.role) &&
-  (await buildingCount(db, scopeValues(user), user.role)).count === MANY_BUILDINGS;
+const placeholders = ($, name, length) => Array.from({ length }, (_, index) => $[name + index]);
 
-/** Splits a user's filter into the `shape` and `values` of a statement built on `filteredLeaks`. */
-export function prepareFilter(user, filter) {
+/**
+ * Splits a user's filter into the `shape` and `values` of a statement built on `filteredLeaks`. The last
+ * argument comes from `chooseSource`.
+ */
+export function prepareFilter(user, filter, { buildingIds = [], walk = false } = {}) {
   const { building_id, q, crew, from, to, source_category } = filter;
   const statuses = filter.status ?? [];
+  const buildings = building_id ? [building_id] : buildingIds;
   return {
     shape: {
       role: user.role,
-      oneBuilding: Boolean(building_id),
-      conditions: Object.keys(CONDITIONS).filter((name) => filter[name]),
+      walk,
+      conditions: conditionsOf(filter),
+      buildingCount: buildings.length,
       statusCount: statuses.length,
     },
     values: {
       ...scopeValues(user),
       ...(q && searchValues(q)),
-      ...Object.fromEntries(statuses.map((status, index) => [`status${index}`, status])),
+      ...numbered('building', buildings),
+      ...numbered('status', statuses),
       crew_key: crew && nameKey(crew),
-      building_id,
       from,
       to,
       source_category,
@@ -56,23 +56,26 @@ export function prepareFilter(user, filter) {
   };
 }
 
-export const statusesOf = ($, { statusCount }) =>
-  Array.from({ length: statusCount }, (_, index) => $[`status${index}`]);
+export const statusesOf = ($, shape) => placeholders($, 'status', shape.statusCount);
+
+export const buildingsOf = ($, shape) => placeholders($, 'building', shape.buildingCount);
+
+/** `is true` keeps the planner off the indexes by building and company, which leaves the organization's. */
+export const inScopeByWalk = (role, $) =>
+  sql`org_id = ${$.viewer_org_id} and (${inScope('leaks', role, $)}) is true`;
 
 /** The role scope, worded so that both planners are left with the right indexes. */
-function scopeOf($, { role, oneBuilding, manyBuildings }) {
-  if (oneBuilding) {
+function scopeOf($, { role, walk }, building) {
+  if (building) {
     const visible = inScope('buildings', role, $);
-    return sql`building_id = (select id from buildings where id = ${$.building_id} and ${visible})`;
+    return sql`building_id = (select id from buildings where id = ${building} and ${visible})`;
   }
-  // Walking the organization's index beats merging those of many buildings, which `is true` rules out.
-  if (manyBuildings) return sql`org_id = ${$.viewer_org_id} and (${inScope('leaks', role, $)}) is true`;
-  return inScope('leaks', role, $);
+  return walk ? inScopeByWalk(role, $) : inScope('leaks', role, $);
 }
 
+export const withConditions = (leaks, $, shape) =>
+  shape.conditions.reduce((narrowed, name) => narrowed.where(CONDITIONS[name]($)), leaks);
+
 /** The visible leaks that pass every part of the filter but the statuses, which each query applies itself. */
-export const filteredLeaks = (query, $, shape) =>
-  shape.conditions.reduce(
-    (leaks, name) => leaks.where(CONDITIONS[name]($)),
-    query.selectFrom('leaks').where(scopeOf($, shape)),
-  );
+export const filteredLeaks = (query, $, shape, building = buildingsOf($, shape)[0]) =>
+  withConditions(query.selectFrom('leaks').where(scopeOf($, shape, building)), $, shape);

@@ -4,9 +4,17 @@ import { LIMITS } from '../../domain/limits.js';
 import { leakReply } from '../../domain/replies/leaks.js';
 import { TAB_STATUSES } from '../../domain/statusFlow.js';
 import { rowStatement, statement } from './engine/statement.js';
-import { filteredLeaks, hasManyBuildings, prepareFilter, statusesOf } from './leakFilter.js';
+import {
+  buildingsOf,
+  filteredLeaks,
+  inScopeByWalk,
+  prepareFilter,
+  statusesOf,
+  withConditions,
+} from './leakFilter.js';
+import { chooseSource } from './leakSource.js';
 import { countUpTo, fetchPage, INTEGER, paged, sorted, TEXT } from './paging.js';
-import { hasOwnBuildings, inScope, scopeValues } from './scope.js';
+import { inScope, scopeValues } from './scope.js';
 
 export const ROW_COLUMNS = Object.keys(leakReply.shape);
 
@@ -16,31 +24,45 @@ export const ORDERS = {
   arrival: { keys: { arrival_order: TEXT, number: INTEGER } },
 };
 
-/** Whatever no index answers within a page's worth of rows goes to the connection for long reads. */
-function connectionFor(store, { role, manyBuildings }, { q, crew, source_category, sort = 'newest' }) {
-  const unindexedOrder = sort !== 'newest' && hasOwnBuildings(role);
-  return q || crew || source_category || unindexedOrder || manyBuildings ? store.scan : store.read;
+/** Whatever no index answers goes to the connection for long reads. */
+function connectionFor(store, { role }, { q, crew, source_category, sort }) {
+  const isCrewSchedule = role === 'contractor' && sort === 'arrival';
+  return q || source_category || (crew && !isCrewSchedule) ? store.scan : store.read;
 }
+
+const orAny = (list) => (list.length > 0 ? list : [undefined]);
 
 const page = statement((query, $, shape) => {
   const order = ORDERS[shape.sort];
-  const columns = [...new Set([...ROW_COLUMNS, ...Object.keys(order.keys)])];
-  const leaks = paged(filteredLeaks(query, $, shape).select(columns), $, order, shape.resumed);
-  // An index is in order only within one status, so each status gives its own page and those are merged.
-  const pages = statusesOf($, shape).map((status) => leaks.where('status', '=', status));
-  if (pages.length <= 1) return pages[0] ?? leaks;
+  const keys = Object.keys(order.keys);
+  const columns = [...new Set([...ROW_COLUMNS, ...keys])];
+  // An index is in order only within one building and status, so each gives its own page.
+  const pages = orAny(buildingsOf($, shape)).flatMap((building) => {
+    const leaks = paged(filteredLeaks(query, $, shape, building), $, order, shape.resumed);
+    return orAny(statusesOf($, shape)).map((status) => (status ? leaks.where('status', '=', status) : leaks));
+  });
+  if (pages.length === 1 && !shape.walk) return pages[0].select(columns);
+
+  // Merging and walking read only the indexes. Just the leaks that make the page are fetched.
   const merged = pages
-    .map((one) => query.selectFrom(one.as('page')).selectAll())
+    .map((one) => query.selectFrom(one.select(keys).as('page')).selectAll())
     .reduce((union, one) => union.unionAll(one));
-  return sorted(merged, order).limit($.rows);
+  // A cross join, because SQLite keeps that in the order written.
+  const leaks = query
+    .selectFrom(sorted(merged, order).limit($.rows).as('merged'))
+    .crossJoin('leaks')
+    .select(columns.map((column) => `${keys.includes(column) ? 'merged' : 'leaks'}.${column} as ${column}`))
+    .where('org_id', '=', $.viewer_org_id)
+    .whereRef('leaks.number', '=', 'merged.number');
+  return sorted(leaks, order);
 });
 
 export async function listLeaks(store, user, { sort = 'newest', ...filter }) {
   const statuses = filter.status ?? STATUSES;
   const needsNoStatus = sort === 'newest' && statuses.length === STATUSES.length;
-  const { shape, values } = prepareFilter(user, { ...filter, status: needsNoStatus ? [] : statuses });
-  shape.manyBuildings = !shape.oneBuilding && (await hasManyBuildings(store.read, user));
-  const db = connectionFor(store, shape, { ...filter, sort });
+  const source = await chooseSource(store.read, user, { ...filter, sort });
+  const { shape, values } = prepareFilter(user, { ...filter, status: needsNoStatus ? [] : statuses }, source);
+  const db = connectionFor(store, user, { ...filter, sort });
   return fetchPage(ORDERS[sort], filter, (paging, resumed) =>
     page(db, { ...values, ...paging }, { ...shape, sort, resumed }),
   );
@@ -58,24 +80,30 @@ const tabCounts = rowStatement((query, $, shape) =>
 
 export function countTabs(store, user, filter) {
   const { shape, values } = prepareFilter(user, filter);
-  return tabCounts(connectionFor(store, shape, filter), values, shape);
+  return tabCounts(connectionFor(store, user, filter), values, shape);
 }
 
-const areaCounts = statement((query, $, shape) =>
-  filteredLeaks(query, $, shape)
+// Counted building by building, whatever the role, since that index alone then answers it.
+const areaCounts = statement((query, $, shape) => {
+  const buildings = query
+    .selectFrom('buildings')
+    .select('id')
+    .where(inScope('buildings', shape.role, $))
+    .$if(shape.buildingCount > 0, (visible) => visible.where('id', 'in', buildingsOf($, shape)));
+  const counts = withConditions(query.selectFrom('leaks').where('building_id', 'in', buildings), $, shape)
     .$if(shape.statusCount > 0, (leaks) => leaks.where('status', 'in', statusesOf($, shape)))
-    .select([
-      'building_id',
-      'building_name',
-      'roof_area_id',
-      'roof_area_label as label',
-      sql`count(*)`.as('count'),
-    ])
-    .groupBy(['building_id', 'roof_area_id', 'building_name', 'roof_area_label'])
+    .select(['building_id', 'roof_area_id', sql`count(*)`.as('count')])
+    .groupBy(['building_id', 'roof_area_id']);
+  return query
+    .selectFrom(counts.as('counts'))
+    .innerJoin('buildings', 'buildings.id', 'counts.building_id')
+    .leftJoin('roof_areas', 'roof_areas.id', 'counts.roof_area_id')
+    .selectAll('counts')
+    .select(['buildings.name as building_name', 'label'])
     .orderBy('count', 'desc')
     .orderBy('building_name')
-    .orderBy('label', (order) => order.asc().nullsLast()),
-);
+    .orderBy('label', (order) => order.asc().nullsLast());
+});
 
 export function countByRoofArea(store, user, filter) {
   const { shape, values } = prepareFilter(user, filter);
@@ -86,9 +114,8 @@ const changed = statement((query, $, role) =>
   query
     .selectFrom('leaks')
     .select(ROW_COLUMNS)
-    .where('org_id', '=', $.viewer_org_id)
+    .where(inScopeByWalk(role, $))
     .where('version', '>', $.after)
-    .where(inScope('leaks', role, $))
     .orderBy('version')
     .limit($.limit),
 );

@@ -76,21 +76,28 @@ export async function updateLeak(tx, before, after) {
   }
 }
 
-const updateAll = statement((query, $, { by, columns }) =>
-  query.updateTable('leaks').set(assignments(columns, $)).where(by, '=', $.id),
+const updateAll = statement((query, $, { oneArea, columns }) =>
+  query
+    .updateTable('leaks')
+    .set(assignments(columns, $))
+    .where('building_id', '=', $.buildingId)
+    .$if(oneArea, (leaks) => leaks.where('roof_area_id', '=', $.areaId)),
 );
 
-function copyToLeaks(tx, building, { by, id, copy }) {
+function copyToLeaks(tx, building, copy, areaId) {
   const changes = { ...copy, version: tx.nextPosition() };
   wakeViewers(tx, building.id, building);
-  return updateAll(tx, { ...changes, id }, { by, columns: Object.keys(changes) });
+  return updateAll(
+    tx,
+    { ...changes, buildingId: building.id, areaId },
+    { oneArea: Boolean(areaId), columns: Object.keys(changes) },
+  );
 }
 
-export const copyBuildingToLeaks = (tx, building) =>
-  copyToLeaks(tx, building, { by: 'building_id', id: building.id, copy: buildingCopy(building) });
+export const copyBuildingToLeaks = (tx, building) => copyToLeaks(tx, building, buildingCopy(building));
 
 export const copyRoofAreaToLeaks = (tx, building, area) =>
-  copyToLeaks(tx, building, { by: 'roof_area_id', id: area.id, copy: areaCopy(area.label) });
+  copyToLeaks(tx, building, areaCopy(area.label), area.id);
 
 const inStatuses = statement((query, $, { by, statuses }) =>
   query

@@ -1,8 +1,6 @@
 import { join } from 'node:path';
 import { createWriter } from './engine/groupCommit.js';
-import { openPostgres } from './engine/postgres.js';
 import { createSignals } from './engine/signals.js';
-import { openSqlite } from './engine/sqlite.js';
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'roof-leak.db');
 
@@ -12,9 +10,10 @@ export const sqliteFileIn = (dataDir) => join(dataDir, 'roof-leak.db');
  */
 export async function openStore({ databaseUrl, dataDir }, log) {
   const signals = createSignals();
+  // Only the driver in use takes up memory.
   const engine = databaseUrl
-    ? await openPostgres(databaseUrl, { signals, log })
-    : await openSqlite(sqliteFileIn(dataDir));
+    ? await (await import('./engine/postgres.js')).openPostgres(databaseUrl, { signals, log })
+    : await (await import('./engine/sqlite.js')).openSqlite(sqliteFileIn(dataDir));
   const writer = createWriter(engine, signals);
   return {
     read: engine.read,

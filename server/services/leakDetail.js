@@ -14,8 +14,8 @@ const REPEAT_WITHIN = { months: 12 };
 
 async function earlierLeaksOf(db, caller, leak) {
   const [inArea, inBuilding] = await Promise.all([
-    leak.roof_area_id ? leaksBefore(db, leak, 'roof_area_id', EARLIER_LEAKS) : [],
-    leaksBefore(db, leak, 'building_id', EARLIER_LEAKS),
+    leak.roof_area_id ? leaksBefore(db, leak, { sameArea: true, rows: EARLIER_LEAKS }) : [],
+    leaksBefore(db, leak, { sameArea: false, rows: EARLIER_LEAKS }),
   ]);
   const byId = new Map([...inArea, ...inBuilding].map((earlier) => [earlier.id, earlier]));
   const ids = [...byId.keys()].slice(0, EARLIER_LEAKS);

@@ -115,16 +115,24 @@ test('a bad cursor, limit, status or order is refused by name', async () => {
   }
 });
 
-test('an owner of very many buildings still lists only their own', async () => {
+test('an owner of many buildings and leaks still lists only their own, in every order', async () => {
   const org = await newOrganization();
-  await Promise.all(
-    Array.from({ length: 150 }, (_, index) =>
+  const annexes = await Promise.all(
+    Array.from({ length: 5 }, (_, index) =>
       org.addBuilding(`Annex ${index}`, { owner_user_id: org.owner.id }),
     ),
   );
-  const own = await org.report();
-  await org.report({ building_id: org.otherBuilding.id }, org.admin);
-  for (const sort of ['newest', 'urgency', 'arrival']) {
-    assert.deepEqual(await readPages(org.owner, '/leaks', { sort }), [own]);
+  await org.leakIn('dispatched');
+  for (let round = 0; round < 200; round++) {
+    const severity = round % 2 ? 'minor' : 'severe';
+    await Promise.all(
+      [...annexes, org.otherBuilding].map(({ id }) => org.report({ building_id: id, severity }, org.admin)),
+    );
+  }
+  for (const query of [{}, { status: 'reported,dispatched' }, { sort: 'urgency' }, { sort: 'arrival' }]) {
+    const read = (user) => readPages(user, '/leaks', { ...query, limit: 200 });
+    const own = (await read(org.admin)).filter((leak) => leak.building_id !== org.otherBuilding.id);
+    assert.equal(own.length, 1001);
+    assert.deepEqual(await read(org.owner), own);
   }
 });

@@ -46,12 +46,12 @@ export async function alertsAbout(user, leak) {
 
 export const alertTypes = async (user, leak) => (await alertsAbout(user, leak)).map(({ type }) => type);
 
-/** Every item of a list, read in pages of two. */
+/** Every item of a list, read in pages of two unless `query` has a limit. */
 export async function readPages(user, path, query) {
   const items = [];
   let cursor;
   do {
-    const page = await user.get(path, { ...query, limit: 2, cursor });
+    const page = await user.get(path, { limit: 2, ...query, cursor });
     items.push(...page.items);
     cursor = page.next_cursor;
   } while (cursor);

@@ -63,11 +63,13 @@ export const createLeaks = ({ key }) => [
     unique (org_id, number)
   )`,
 
-  'create index leaks_org_newest on leaks (org_id, reported_at, number)',
-  'create index leaks_org_status on leaks (org_id, status, reported_at, number)',
-  'create index leaks_org_urgency on leaks (org_id, status, triage_rank, reported_at, number)',
-  'create index leaks_org_arrival on leaks (org_id, status, arrival_order, number)',
-  'create index leaks_org_changes on leaks (org_id, version)',
+  // These end with what the role scope reads, so that others' leaks are passed over without fetching them.
+  'create index leaks_org_newest on leaks (org_id, reported_at, number, building_id)',
+  'create index leaks_org_status on leaks (org_id, status, reported_at, number, building_id)',
+  'create index leaks_org_urgency on leaks (org_id, status, triage_rank, reported_at, number, building_id)',
+  'create index leaks_org_arrival on leaks (org_id, status, arrival_order, number, building_id)',
+  'create index leaks_org_changes on leaks (org_id, version, building_id, contractor_company_id)',
+
   'create index leaks_company_newest on leaks (contractor_company_id, reported_at, number)',
   'create index leaks_company_status on leaks (contractor_company_id, status, reported_at, number)',
   'create index leaks_company_urgency on leaks (contractor_company_id, status, triage_rank, reported_at, number)',
@@ -76,7 +78,7 @@ export const createLeaks = ({ key }) => [
     where crew_key is not null`,
   'create index leaks_building_newest on leaks (building_id, reported_at, number)',
   'create index leaks_building_status on leaks (building_id, status, reported_at, number)',
-  'create index leaks_area_newest on leaks (roof_area_id, reported_at, number) where roof_area_id is not null',
+  'create index leaks_area_newest on leaks (building_id, roof_area_id, reported_at, number, status)',
   `create index leaks_undelivered on leaks (contractor_company_id, undelivered_position)
     where undelivered_position is not null`,
   ...['realert_from', 'reminder_from', 'stalls_at', 'overdue_at'].map(
