@@ -21,12 +21,14 @@ function readArguments() {
   }
 }
 
-async function run(name = 'serve', ...operands) {
+async function runCommand(name = 'serve', ...operands) {
   if (!Object.hasOwn(COMMANDS, name)) misuse(`Unknown command '${name}'`);
   const command = COMMANDS[name];
   if (operands.length !== command.operands.length) misuse(`Usage: roof-leak ${usageOf(name)}`);
   try {
-    console.log(await command.run(readSettings(process.env), ...operands));
+    const settings = readSettings(process.env);
+    const { run } = await command.load();
+    console.log(await run(settings, ...operands));
   } catch (error) {
     fail(1, `${command.failure}: ${error.message || error.code}`);
   }
@@ -35,4 +37,4 @@ async function run(name = 'serve', ...operands) {
 const { values, positionals } = readArguments();
 if (values.help) console.log(helpText());
 else if (values.version) console.log(createRequire(import.meta.url)('../package.json').version);
-else await run(...positionals);
+else await runCommand(...positionals);

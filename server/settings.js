@@ -103,3 +103,5 @@ export function urlOf(listeningHost, port) {
 export const blame = (setting) => (cause) => {
   throw new Error(`check ${setting}: ${cause.message || cause.code}`, { cause });
 };
+
+export const blameDatabase = ({ databaseUrl }) => blame(databaseUrl ? 'DATABASE_URL' : 'DATA_DIR');

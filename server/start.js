@@ -8,7 +8,7 @@ import { openStore } from './data/store.js';
 import { createCredentials } from './services/credentials.js';
 import { startJobs } from './services/jobs.js';
 import { createMailer } from './services/mail/mailer.js';
-import { blame, urlOf } from './settings.js';
+import { blame, blameDatabase, urlOf } from './settings.js';
 
 /**
  * Migrates the database, listens, and starts the scheduled jobs.
@@ -20,9 +20,7 @@ export async function startServer(settings, { credentials } = {}) {
   const photoFiles = await openPhotoFiles(settings.dataDir).catch(blame('DATA_DIR'));
   const secret = await loadSecret(settings.dataDir).catch(blame('DATA_DIR'));
   await app.register(jwt, { secret });
-  const store = await openStore(settings, app.log).catch(
-    blame(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'),
-  );
+  const store = await openStore(settings, app.log).catch(blameDatabase(settings));
 
   /** What every service is given as its first argument. */
   const context = {

@@ -1,10 +1,35 @@
 import { SETTING_MEANINGS } from '../settings.js';
-import { backup, restore } from './backups.js';
-import { serve } from './serve.js';
-import { signInLink } from './signInLink.js';
 
-/** A command's `run(settings, ...operands)` gives the text to print. */
-export const COMMANDS = { serve, backup, restore, 'sign-in-link': signInLink };
+/**
+ * `load` gives a module whose `run(settings, ...operands)` gives the text to print. No command pays for
+ * loading the libraries of another.
+ */
+export const COMMANDS = {
+  serve: {
+    operands: [],
+    summary: 'serve the API and the web app (the default)',
+    failure: 'Cannot start',
+    load: () => import('./serve.js'),
+  },
+  backup: {
+    operands: ['FOLDER'],
+    summary: 'copy the database, photos and secret to a new folder; the server may be running',
+    failure: 'Cannot back up',
+    load: () => import('./backup.js'),
+  },
+  restore: {
+    operands: ['FOLDER'],
+    summary: 'put a backup into an empty DATA_DIR and database',
+    failure: 'Cannot restore',
+    load: () => import('./restore.js'),
+  },
+  'sign-in-link': {
+    operands: ['EMAIL'],
+    summary: 'print a link that signs a locked-out user in, once, within 15 minutes',
+    failure: 'Cannot make a link',
+    load: () => import('./signInLink.js'),
+  },
+};
 
 export const usageOf = (name) => [name, ...COMMANDS[name].operands].join(' ');
 

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
 import { LIMITS } from '../../domain/limits.js';
@@ -28,6 +29,8 @@ function uploadFailure(error, request) {
   return new Refusal(400, 'bad_request', 'The upload is not a well-formed multipart form');
 }
 
+const discardRest = (body) => finished(body.unpipe().resume()).catch(() => {});
+
 export async function photoRoutes(app) {
   const { context } = app;
   await app.register(multipart, {
@@ -42,7 +45,8 @@ export async function photoRoutes(app) {
       throw new app.multipartErrors.RequestFileTooLargeError();
     const { files, values } = await request
       .saveRequestFiles({ tmpdir: context.photoFiles.uploadFolder })
-      .catch((error) => {
+      .catch(async (error) => {
+        await discardRest(request.raw);
         throw uploadFailure(error, request);
       });
     const fields = Object.entries(values).map(([name, part]) => [name, part.value]);
