@@ -12,6 +12,7 @@ const FIRST_RETRY_MS = 1000;
  */
 export function createNotificationChannel(account, position) {
   const replies = createEmitter();
+  const outages = createEmitter();
   let current = null;
   let retryTimer;
   let failures = 0;
@@ -36,11 +37,12 @@ export function createNotificationChannel(account, position) {
         if (signal.aborted) return;
         const items = position === undefined ? [] : reply.items;
         position = reply.position;
-        failures = 0;
-        replies.emit({ changed: [], ...reply, items, reconnected: wait === 0 });
+        if (wait > 0) failures = 0;
+        replies.emit({ changed: [], ...reply, items });
       }
     } catch {
       if (signal.aborted) return;
+      outages.emit();
       retryTimer = setTimeout(register, Math.min(INTERVAL_MS, FIRST_RETRY_MS * 2 ** failures++));
     }
   }
@@ -57,5 +59,5 @@ export function createNotificationChannel(account, position) {
     keepPolling(current);
   }
 
-  return { register, onReceive: replies.subscribe, unregister };
+  return { register, onReceive: replies.subscribe, onOutage: outages.subscribe, unregister };
 }

@@ -4,13 +4,14 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState: { online: true, reconnections: 0 },
   reducers: {
-    reachabilityChanged(state, { payload }) {
-      state.online = payload;
+    wentOffline(state) {
+      state.online = false;
     },
     reconnected(state) {
+      state.online = true;
       state.reconnections += 1;
     },
   },
 });
 
-export const { reachabilityChanged, reconnected } = connectionSlice.actions;
+export const { wentOffline, reconnected } = connectionSlice.actions;

@@ -7,7 +7,7 @@ import { onChanceToReconnect } from '../device/connectivity';
 import { onOtherTabWrite } from '../device/otherTabs';
 import { coalesced } from '../utils/promises';
 import { announce, unreadCounted } from './alertsSlice';
-import { reachabilityChanged, reconnected } from './connectionSlice';
+import { reconnected, wentOffline } from './connectionSlice';
 import { createFetchAhead } from './fetchAhead';
 import { restoreCached } from './keepForOffline';
 import { leaksChanged, leaksForgotten } from './latestLeaksSlice';
@@ -18,6 +18,8 @@ import { isUnsentWorkKey, readUnsentWork, unsentLoaded } from './unsentSlice';
 
 // The tab that queued a write sends it. Another takes over only if it is still there after this long.
 const TAKE_OVER_MS = 5000;
+
+const CHECK_PAUSE_MS = 5000;
 
 const positionOf = (account) => recordsOf(account, 'channel');
 
@@ -39,6 +41,8 @@ export function goLive(
 ) {
   let stopped = false;
   let takeOverTimer;
+  let isBehind = true;
+  let checkedAt = 0;
   // A reply can land after this account has left.
   const dispatch = (action) => (stopped ? undefined : dispatchAlways(action));
 
@@ -63,7 +67,8 @@ export function goLive(
     dispatch(unreadCounted(news.unread));
     dispatch(announce(news.items));
     if (news.changed.length > 0) dispatch(leaksChanged(news.changed));
-    if (news.reload || news.reconnected) {
+    if (news.reload || isBehind) {
+      isBehind = false;
       dispatch(reconnected());
       reloadUser();
       replay.flush();
@@ -76,19 +81,29 @@ export function goLive(
       .catch(() => {});
   }
 
+  function onOutage() {
+    isBehind = true;
+    dispatch(wentOffline());
+  }
+
+  /** Only the channel decides whether the app is online, since one request can fail for reasons of its own. */
+  function checkConnection(answered) {
+    if (answered === getState().connection.online || Math.abs(Date.now() - checkedAt) < CHECK_PAUSE_MS)
+      return;
+    checkedAt = Date.now();
+    channel.register();
+  }
+
   function wake() {
+    isBehind = true;
     channel.register();
     return replay.flush();
   }
 
   const stops = [
     channel.onReceive(onNews),
-    reachability.subscribe((online) => {
-      if (online === getState().connection.online) return;
-      dispatch(reachabilityChanged(online));
-      // Going offline, a poll that is still held would hide the server's return.
-      channel.register();
-    }),
+    channel.onOutage(onOutage),
+    reachability.subscribe(checkConnection),
     onChanceToReconnect(account.server, wake),
     onOtherTabWrite((key) => {
       if (!isUnsentWorkKey(account, key)) return;

@@ -28,7 +28,8 @@ async function returnToDrafts(account, item, problem) {
       action,
       leak_id: action === 'report' ? null : leak_id,
       title,
-      values: { ...values, photos, same_as: null },
+      // Photos left over from a report that went through must not open a second leak.
+      values: { ...values, photos, same_as: sent ? leak_id : null },
       problem,
     });
   }

@@ -47,7 +47,8 @@ export function useDispatchForm(action, currentLeaks) {
     await draft.send(
       leaks.flatMap((leak) => [
         ...(leak.status === 'reported' ? [writeFor('acknowledge', leak, {})] : []),
-        { ...writeFor(action, leak, body), values },
+        // One draft at most, so that a lost race for forty leaks does not leave forty.
+        { ...writeFor(action, leak, body), ...(leak === leaks[0] && { values }) },
       ]),
     );
     dispatch(selectionSet([]));

@@ -17,7 +17,7 @@ const STRIPS = {
 };
 
 const FRAME = { top: 10, right: 10, bottom: 10, left: 10, background: '#1b1b33' };
-const SETTLE_MS = 1500;
+const SETTLE_MS = 2500;
 
 export async function takeScreenshots(folder) {
   await ensureBrowser();

@@ -148,6 +148,29 @@ test('a refused report comes back as a draft, photo and all', async ({ org, open
     .toMatchObject([{ description: 'Refused at first', thumbnail_id: expect.any(String) }]);
 });
 
+test('a proxy that turns photos away is retried with backoff, and holds up no report', async ({
+  org,
+  open,
+}) => {
+  const staff = await open(org.staff, { serviceWorkers: 'block' });
+  let tries = 0;
+  await staff.route('**/photos', (route) => {
+    tries += 1;
+    return route.fulfill({ status: 413, contentType: 'text/html', body: '<h1>Too large</h1>' });
+  });
+  await queueReport(staff, 'First');
+  await queueReport(staff, 'Second');
+  await expect.poll(() => descriptionsOf(org)).toEqual(['First', 'Second']);
+  await staff.waitForTimeout(3000);
+  expect(tries).toBeLessThan(20);
+  await seesNo(staff, /^Offline/);
+
+  await staff.unrouteAll();
+  await staff.reload();
+  await expect.poll(() => photosOnDevice(staff, 'unsent-photos')).toBe(0);
+  expect((await org.admin.get('/leaks')).items.map((leak) => leak.thumbnail_id)).not.toContain(null);
+});
+
 test('full storage is said at once, and the report is not shown as saved', async ({ org, open }) => {
   const staff = await open(org.staff);
   await goOffline(staff);

@@ -106,6 +106,17 @@ test('a repair whose photo file has gone becomes a draft, and is not retried for
   ]);
 });
 
+test('a photo refused after its report went through comes back as an update to that leak', async () => {
+  const phone = await phoneWith(org.staff, [reportWrite(org, {}, [photo('report')])]);
+  phone.link = answering('/photos', apiError(400, 'invalid'));
+  await startQueueRun(phone).flush();
+
+  const [leak] = await leaksSeenBy(org.admin);
+  expect(phone.records('drafts')).toMatchObject([
+    { values: { same_as: leak.id, photos: [photo('report')] } },
+  ]);
+});
+
 test('a tab that stores an old copy of a write does not take photos that another has sent for lost', async () => {
   const phone = await phoneWith(org.staff, [reportWrite(org, {}, [photo('report')])]);
   const [slow, quick] = [startQueueRun(phone), startQueueRun(phone)];
