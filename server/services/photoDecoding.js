@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { LIMITS } from '../../domain/limits.js';
 import { fieldRefusal, invalid } from '../refusals.js';
 
@@ -8,9 +7,15 @@ import { fieldRefusal, invalid } from '../refusals.js';
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8|\x89PNG|RIFF.{4}WEBP)/s;
 const THUMB_EDGE = 320;
 
-// Every photo is decoded once, so a cache would only hold memory.
-sharp.cache(false);
 const decoding = pLimit(2);
+
+/** Loaded at the first photo, to keep an idle server small. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  // Every photo is decoded once, so a cache would only hold memory.
+  sharp.cache(false);
+  return sharp;
+}
 
 function refuseUnreadable() {
   throw invalid({ file: 'Not a whole JPEG, PNG or WebP photo' });
@@ -25,6 +30,7 @@ const jpegWithin = (image, edge) =>
 async function decode(file) {
   const bytes = await readFile(file);
   if (!JPEG_PNG_OR_WEBP.test(bytes.toString('latin1', 0, 12))) refuseUnreadable();
+  const sharp = await loadSharp();
   const image = sharp(bytes, { failOn: 'error', autoOrient: true, limitInputPixels: false });
   const { width, height } = await image.metadata().catch(refuseUnreadable);
   if (width * height > LIMITS.photoPixels) {

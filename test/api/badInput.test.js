@@ -44,12 +44,10 @@ async function validRequest(operation) {
 }
 
 /** Every file and row, unless the server is about to remove an upload or announce an overdue crew. */
-async function storedIfAtRest(allRows) {
+async function storedIfAtRest({ query, allRows }) {
+  const overdue = await query(`select 1 from leaks where overdue_at <= '${new Date().toISOString()}'`);
   const [files, rows] = await Promise.all([filesUnder(server.dataDir), allRows()]);
-  const busy =
-    files.some((file) => file.startsWith('uploads')) ||
-    rows.leaks.some((leak) => Date.parse(leak.overdue_at) <= Date.now());
-  return !busy && { files, rows };
+  return overdue.length === 0 && !files.some((file) => file.startsWith('uploads')) && { files, rows };
 }
 
 /** Spoils one field at a time of a request that would otherwise succeed. */
@@ -84,8 +82,8 @@ async function tryOperation(operation, snapshot, counts) {
 }
 
 test('bad input never gives a 5xx, and a refused request changes nothing', (t) =>
-  inDatabase(server, async ({ allRows }) => {
-    const snapshot = () => eventually(() => storedIfAtRest(allRows));
+  inDatabase(server, async (database) => {
+    const snapshot = () => eventually(() => storedIfAtRest(database));
     const counts = { fields: 0, sent: 0, refused: 0 };
     for (const operation of operations)
       await t.test(`${operation.method} ${operation.path}`, () => tryOperation(operation, snapshot, counts));

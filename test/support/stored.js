@@ -7,7 +7,9 @@ async function openPostgres(connectionString) {
   await client.connect();
   const query = async (text) => (await client.query(text)).rows;
   const tables = await query(`select tablename as name from pg_tables where schemaname = 'public'`);
-  const columns = tables.map(({ name }) => `(select json_agg(t order by ctid) from ${name} t) as ${name}`);
+  const columns = tables.map(
+    ({ name }) => `(select string_agg(t::text, chr(10) order by t::text) from ${name} t) as ${name}`,
+  );
   return { query, allRows: async () => (await query(`select ${columns}`))[0], close: () => client.end() };
 }
 
@@ -16,13 +18,22 @@ function openSqlite(file) {
   const query = (text) => database.prepare(text).all();
   const tables = query(`select name from sqlite_master where type = 'table'`).map(({ name }) => [
     name,
-    database.prepare(`select * from ${name}`),
+    database.prepare(`select * from ${name}`).raw(),
   ]);
-  const allRows = () => Object.fromEntries(tables.map(([name, rows]) => [name, rows.all()]));
+  const allRows = () =>
+    Object.fromEntries(
+      tables.map(([name, rows]) => [
+        name,
+        rows
+          .all()
+          .map((row) => JSON.stringify(row))
+          .join('\n'),
+      ]),
+    );
   return { query, allRows, close: () => database.close() };
 }
 
-/** Lets `look({ query, allRows })` read a test server's database directly. */
+/** Lets `look({ query, allRows })` read a test server's database. `allRows` gives each table as text. */
 export async function inDatabase({ databaseUrl, dataDir }, look) {
   const database = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(sqliteFileIn(dataDir));
   try {
