@@ -66,26 +66,31 @@ function addToLeak(context, tx, leak, { report, place, write }) {
   });
 }
 
+async function storeReport(context, tx, reporter, report) {
+  const write = { actor: reporter, request: 'report', client_id: report.client_id };
+  const [earlier, place, viewers] = await Promise.all([
+    findEarlierAttempt(tx, write),
+    findReportedPlace(tx, reporter, report),
+    viewersOf(tx, report.building_id, []),
+  ]);
+  if (earlier) return { leak: await requireLeak(tx, reporter, earlier.leak_id), created: false };
+  found(place, 'building');
+  if (report.roof_area_id) found(place.roof_area_label, 'roof area');
+
+  const same = report.same_as && (await requireLeak(tx, reporter, report.same_as));
+  if (same?.building_id === report.building_id && statusAllows('worsen', same)) {
+    return { leak: await addToLeak(context, tx, same, { report, place, write }), created: false };
+  }
+
+  const change = new LeakChange(tx, newLeak(tx, reporter, report, place), viewers);
+  change.set({ status: 'reported', status_since: tx.now }, reporter);
+  change.raiseAlert('reported', write);
+  return { leak: await change.save(context), created: true };
+}
+
 /** Gives `{ leak, created }`. A repeat, or a report that `same_as` adds to an open leak, creates none. */
 export const reportLeak = (context, reporter, report) =>
-  context.store.write(reporter.org_id, async (tx) => {
-    const write = { actor: reporter, request: 'report', client_id: report.client_id };
-    const [earlier, place, viewers] = await Promise.all([
-      findEarlierAttempt(tx, write),
-      findReportedPlace(tx, reporter, report),
-      viewersOf(tx, report.building_id, []),
-    ]);
-    if (earlier) return { leak: await requireLeak(tx, reporter, earlier.leak_id), created: false };
-    found(place, 'building');
-    if (report.roof_area_id) found(place.roof_area_label, 'roof area');
-
-    const same = report.same_as && (await requireLeak(tx, reporter, report.same_as));
-    if (same?.building_id === report.building_id && statusAllows('worsen', same)) {
-      return { leak: await addToLeak(context, tx, same, { report, place, write }), created: false };
-    }
-
-    const change = new LeakChange(tx, newLeak(tx, reporter, report, place), viewers);
-    change.set({ status: 'reported', status_since: tx.now }, reporter);
-    change.raiseAlert('reported', write);
-    return { leak: await change.save(context), created: true };
+  context.store.write(reporter.org_id, (tx) => storeReport(context, tx, reporter, report), {
+    // A new leak depends on no other report but an earlier attempt at itself.
+    overlapKey: report.same_as ? null : report.client_id,
   });

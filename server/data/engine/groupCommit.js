@@ -42,6 +42,33 @@ async function runJob(connection, batch, job) {
   return outcome;
 }
 
+/** Splits the waiting writes, in order, into runs of those that may overlap. */
+function groupsOf(waiting) {
+  const groups = [];
+  for (const write of waiting) {
+    const overlaps = ({ overlapKey }) => overlapKey && write.overlapKey && overlapKey !== write.overlapKey;
+    if (groups.at(-1)?.every(overlaps)) groups.at(-1).push(write);
+    else groups.push([write]);
+  }
+  return groups;
+}
+
+/** Runs jobs at once, so that they share their round trips. If any fails, all are undone and run in turn. */
+async function runGroup(connection, batch, group) {
+  if (group.length > 1) {
+    const together = await runJob(connection, batch, async (tx) => {
+      const outcomes = await Promise.allSettled(group.map(async ({ job }) => job(tx)));
+      const failure = outcomes.find(({ status }) => status === 'rejected');
+      if (failure) throw failure.reason;
+      return outcomes;
+    });
+    if (together.status === 'fulfilled') return together.value;
+  }
+  const outcomes = [];
+  for (const { job } of group) outcomes.push(await runJob(connection, batch, job));
+  return outcomes;
+}
+
 /**
  * The one way to write. An organization's waiting jobs run in order in one transaction, under the lock of its
  * row, and share one sync to disk. Positions are taken under that lock, so they become visible in order.
@@ -49,12 +76,12 @@ async function runJob(connection, batch, job) {
 export function createWriter(engine, signals) {
   const lanes = new Map();
 
-  async function commit(orgId, jobs) {
+  async function commit(orgId, waiting) {
     const batch = { topics: new Set(), counters: null };
     const outcomes = [];
     await engine.transaction(async (connection) => {
       batch.counters = orgId && (await lockOrganization(connection, { id: orgId }));
-      for (const job of jobs) outcomes.push(await runJob(connection, batch, job));
+      for (const group of groupsOf(waiting)) outcomes.push(...(await runGroup(connection, batch, group)));
       if (batch.counters) await updateRow(connection, 'organizations', orgId, batch.counters);
       await engine.tellPeers?.(connection, [...batch.topics]);
     });
@@ -66,9 +93,8 @@ export function createWriter(engine, signals) {
     do {
       await nextTurn();
       const waiting = queue.splice(0, MAX_BATCH);
-      const jobs = waiting.map(({ job }) => job);
       // Refusals wait for the commit too, since one may rest on an earlier job's write.
-      const outcomes = await commit(orgId, jobs).catch((reason) => jobs.map(() => ({ reason })));
+      const outcomes = await commit(orgId, waiting).catch((reason) => waiting.map(() => ({ reason })));
       outcomes.forEach(({ status, value, reason }, index) =>
         status === 'fulfilled' ? waiting[index].resolve(value) : waiting[index].reject(reason),
       );
@@ -77,14 +103,17 @@ export function createWriter(engine, signals) {
   }
 
   return {
-    /** `orgId` is null for a write that concerns no organization and so takes no lock. */
-    write: (orgId, job) =>
+    /**
+     * `orgId` is null for a write that concerns no organization and so takes no lock. A job with an `overlapKey`
+     * promises that it can be run again, and that it reads nothing which one with another key writes.
+     */
+    write: (orgId, job, { overlapKey } = {}) =>
       new Promise((resolve, reject) => {
         if (!lanes.has(orgId)) {
           const queue = [];
           lanes.set(orgId, { queue, drained: drain(orgId, queue) });
         }
-        lanes.get(orgId).queue.push({ job, resolve, reject });
+        lanes.get(orgId).queue.push({ job, overlapKey, resolve, reject });
       }),
     finish: () => Promise.all([...lanes.values()].map(({ drained }) => drained)),
   };

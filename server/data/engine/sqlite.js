@@ -13,6 +13,8 @@ export async function openSqlite(file) {
   database.pragma('fullfsync = ON');
   database.pragma('foreign_keys = ON');
   database.pragma('temp_store = MEMORY');
+  // One batch of reports can fill the default 1,000 pages. A longer log copies their shared pages only once.
+  database.pragma('wal_autocheckpoint = 8000');
 
   // A full disk ends the transaction by itself, and later statements would then each commit alone.
   const query = (statement) =>
