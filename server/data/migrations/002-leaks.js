@@ -1,4 +1,4 @@
-export const createLeaks = ({ key }) => [
+export const createLeaks = ({ key, postgres }) => [
   // A leak repeats its building's organization, company and names, so that a list reads this table alone.
   `create table leaks (
     id ${key} primary key,
@@ -84,6 +84,10 @@ export const createLeaks = ({ key }) => [
   ...['realert_from', 'reminder_from', 'stalls_at', 'overdue_at'].map(
     (clock) => `create index leaks_${clock} on leaks (${clock}) where ${clock} is not null`,
   ),
+  // Without these PostgreSQL takes every word for rare, and reads all leaks to find a page of a common one.
+  ...(postgres
+    ? ['create statistics leaks_search on (building_search || area_search || place_search) from leaks']
+    : []),
 
   `create table notes (
     id ${key} primary key,

@@ -7,11 +7,12 @@ import { createAlerts } from './003-alerts.js';
 const STEPS = { '001-accounts': createAccounts, '002-leaks': createLeaks, '003-alerts': createAlerts };
 
 export async function migrate(dialect) {
+  const postgres = dialect instanceof PostgresDialect;
   // Ids, times and sort keys compare byte by byte, as all text does on SQLite.
-  const types = { key: dialect instanceof PostgresDialect ? 'text collate "C"' : 'text' };
+  const database = { postgres, key: postgres ? 'text collate "C"' : 'text' };
   const toMigration = (step) => ({
     async up(db) {
-      for (const text of step(types)) await sql.raw(text).execute(db);
+      for (const text of step(database)) await sql.raw(text).execute(db);
     },
   });
   const migrations = Object.fromEntries(
