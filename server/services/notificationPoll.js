@@ -51,15 +51,22 @@ async function waitForNews(context, caller, query, hungUp) {
   const stopListening = signals.listen(topics, () => wake());
   const timer = setTimeout(end, query.wait * 1000);
   hungUp.then(end);
+
+  // A function of its own, so that what it read is not kept in memory while the poll is held.
+  async function look() {
+    const current = await reloadCaller(context, caller);
+    const news = await newsFor(read, current, query);
+    news.reload ||= current.org_id !== caller.org_id;
+    const isAnswer = news.items.length > 0 || news.changed?.length > 0 || news.reload;
+    return isAnswer || over || context.stopping ? news : null;
+  }
+
   try {
     for (;;) {
       // Armed before looking, so that a commit during the look is not missed.
       const woken = new Promise((resolve) => (wake = resolve));
-      const current = await reloadCaller(context, caller);
-      const news = await newsFor(read, current, query);
-      news.reload ||= current.org_id !== caller.org_id;
-      if (news.items.length > 0 || news.changed?.length > 0 || news.reload || over || context.stopping)
-        return news;
+      const news = await look();
+      if (news) return news;
       await woken;
     }
   } finally {
