@@ -44,8 +44,9 @@ test('1. Report a leak', async ({ org, open }) => {
 test.describe(() => {
   test.use({ requestsFail: true });
 
-  test('2. Report while offline', async ({ org, open }) => {
+  test('2. Report while offline', async ({ server, org, open }) => {
     const staff = await open(org.staff);
+    await staff.goto(server.url);
     await untilInstalled(staff);
     await untilCached(staff, 'buildings');
     await staff.context().setOffline(true);
@@ -58,6 +59,8 @@ test.describe(() => {
 
     await press(staff, 'Done');
     await staff.reload();
+    await sees(staff, 'Pending upload');
+    await staff.goto(server.url);
     await sees(staff, 'Pending upload');
     await sees(staff, '0 of 2 photos sent');
     await press(staff, 'Retry now');

@@ -152,7 +152,7 @@ test('a proxy that turns photos away is retried with backoff, and holds up no re
   org,
   open,
 }) => {
-  const staff = await open(org.staff, { serviceWorkers: 'block' });
+  const staff = await open(org.staff);
   let tries = 0;
   await staff.route('**/photos', (route) => {
     tries += 1;
