@@ -10,4 +10,5 @@ export const errorReply = z.object({
     .object({ status: z.enum(STATUSES), by: maybeText, at: time })
     .optional()
     .describe('With a 409 on a leak: its status now, and who put it there'),
+  leak_id: text.optional().describe('With `already_received`: the leak that the write went to'),
 });

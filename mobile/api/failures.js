@@ -21,12 +21,13 @@ export const foreignReplyFailure = () =>
 export const isApiError = (body) => typeof body?.code === 'string' && typeof body.message === 'string';
 
 /** `refused` means that sending the same request again would not help. */
-export const apiFailure = (status, { code, message, fields, conflict }) =>
+export const apiFailure = (status, { code, message, fields, conflict, leak_id }) =>
   failure({
     status,
     code,
     message,
     fields,
     conflict,
+    leak_id,
     refused: status < 500 && !WORTH_RETRYING.includes(status),
   });

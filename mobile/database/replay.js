@@ -38,15 +38,21 @@ export function createReplay(account, { onAccepted, onChange } = {}) {
     onChange?.();
   }
 
+  async function markSent(item, leak_id) {
+    await advance(item, () => ({ sent: true, leak_id }));
+    if (item.photos.some(isPhotoWaiting)) photoLane.run();
+  }
+
   async function sendWrite(item) {
     try {
       const reply = await postWrite(account, item);
       onAccepted?.(item, reply);
-      await advance(item, () => ({ sent: true, leak_id: item.leak_id ?? reply.id }));
-      if (item.photos.some(isPhotoWaiting)) photoLane.run();
+      await markSent(item, item.leak_id ?? reply.id);
     } catch (error) {
       if (!error.refused) throw error;
-      await withdraw(account, item, error);
+      // As a draft, a write that the server already has could be sent a second time.
+      if (error.code === 'already_received') await markSent(item, error.leak_id);
+      else await withdraw(account, item, error);
       onChange?.();
     }
   }

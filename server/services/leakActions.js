@@ -1,9 +1,8 @@
 import { effectOf } from '../../domain/effects.js';
 import { rememberCrew } from '../data/crews.js';
-import { findEarlierAttempt } from '../data/events.js';
 import { acknowledgedProof } from './alertProof.js';
 import { changeLeak } from './leakChange.js';
-import { requireAction, requireLeak } from './leaks.js';
+import { openWrite, requireAction } from './leaks.js';
 import { insertRepair } from './repairs.js';
 
 const announcing = (type) => (change, write) => change.announce(type, write);
@@ -46,10 +45,7 @@ function timeOf({ occurred_at }, leak, now) {
 export const actOnLeak = (context, actor, { action, leakId, body }) =>
   context.store.write(actor.org_id, async (tx) => {
     const request = { actor, request: action, client_id: body.client_id };
-    const [leak, earlier] = await Promise.all([
-      requireLeak(tx, actor, leakId),
-      findEarlierAttempt(tx, request, leakId),
-    ]);
+    const { leak, earlier } = await openWrite(tx, request, leakId);
     if (earlier) return leak;
     requireAction(action, actor, leak);
 

@@ -1,11 +1,28 @@
 import { STATUS_LABELS } from '../../domain/labels.js';
 import { roleAllows, statusAllows } from '../../domain/statusFlow.js';
 import { listRecentCrews } from '../data/crews.js';
+import { findEarlierAttempt } from '../data/events.js';
 import { countTabs, listLeaks } from '../data/leakLists.js';
 import { findLeak } from '../data/leaks.js';
 import { forbidden, found, Refusal } from '../refusals.js';
 
 export const requireLeak = async (db, caller, id) => found(await findLeak(db, caller, id), 'leak');
+
+/** The leak of a write. A repeat by someone who has lost the leak since must not be taken for a write that failed. */
+export function requireWrittenLeak(leak, earlierAttempt) {
+  if (leak || !earlierAttempt) return found(leak, 'leak');
+  const message = 'This was received earlier, but you no longer have access to its leak';
+  throw new Refusal(404, 'already_received', message, { leak_id: earlierAttempt.leak_id });
+}
+
+/** Gives the `leak` that a write is for, and the `earlier` attempt that it repeats, if any. */
+export async function openWrite(tx, write, leakId) {
+  const [leak, earlier] = await Promise.all([
+    findLeak(tx, write.actor, leakId),
+    findEarlierAttempt(tx, write, leakId),
+  ]);
+  return { leak: requireWrittenLeak(leak, earlier), earlier };
+}
 
 function conflictOf(action, { status, status_by }) {
   if (action === 'acknowledge' && status !== 'cancelled')

@@ -1,8 +1,7 @@
-import { findEarlierAttempt } from '../data/events.js';
 import { findNote } from '../data/leakDetails.js';
 import { insertRow } from '../data/rows.js';
 import { changeLeak } from './leakChange.js';
-import { requireAction, requireLeak } from './leaks.js';
+import { openWrite, requireAction } from './leaks.js';
 
 /** A note shares its id with the event that announces it. */
 export const insertNote = (tx, { id, leak_id, position, client_id, actor_id, at }, body) =>
@@ -11,8 +10,8 @@ export const insertNote = (tx, { id, leak_id, position, client_id, actor_id, at 
 export const addNote = (context, author, leakId, { client_id, body }) =>
   context.store.write(author.org_id, async (tx) => {
     const write = { actor: author, request: 'notes', client_id };
-    const leak = await requireLeak(tx, author, leakId);
-    let event = await findEarlierAttempt(tx, write, leakId);
+    const { leak, earlier } = await openWrite(tx, write, leakId);
+    let event = earlier;
     if (!event) {
       requireAction('notes', author, leak);
       await changeLeak(context, tx, leak, (change) => (event = change.announce('note', write)));

@@ -8,11 +8,11 @@ import { statusAllows } from '../../domain/statusFlow.js';
 import { isUrgent, worseOf } from '../../domain/urgency.js';
 import { findReportedPlace } from '../data/buildings.js';
 import { findEarlierAttempt } from '../data/events.js';
-import { placeColumns } from '../data/leaks.js';
+import { findLeak, placeColumns } from '../data/leaks.js';
 import { viewersOf } from '../data/scope.js';
 import { found } from '../refusals.js';
 import { changeLeak, LeakChange } from './leakChange.js';
-import { requireLeak } from './leaks.js';
+import { requireLeak, requireWrittenLeak } from './leaks.js';
 import { insertNote } from './notes.js';
 
 function newLeak(tx, reporter, report, place) {
@@ -73,7 +73,10 @@ async function storeReport(context, tx, reporter, report) {
     findReportedPlace(tx, reporter, report),
     viewersOf(tx, report.building_id, []),
   ]);
-  if (earlier) return { leak: await requireLeak(tx, reporter, earlier.leak_id), created: false };
+  if (earlier) {
+    const leak = await findLeak(tx, reporter, earlier.leak_id);
+    return { leak: requireWrittenLeak(leak, earlier), created: false };
+  }
   found(place, 'building');
   if (report.roof_area_id) found(place.roof_area_label, 'roof area');
 

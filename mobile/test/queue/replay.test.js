@@ -117,6 +117,24 @@ test('a photo refused after its report went through comes back as an update to t
   ]);
 });
 
+test('writes that got through do not come back as drafts when their user loses the building', async () => {
+  const note = writeTo(await org.report(), 'notes', { body: 'Still dripping' });
+  const phone = await phoneWith(org.staff, [note, reportWrite(org), reportWrite(org, {}, [photo('report')])]);
+  const run = startQueueRun(phone);
+  phone.link = (request, deliver) => deliver(request).then(() => apiError(500, 'internal'));
+  await run.flush();
+  await org.admin.patch(`/people/${org.staff.id}`, { building_ids: [] });
+  phone.link = (request, deliver) => deliver(request);
+  await run.flush();
+
+  const leaks = await leaksSeenBy(org.admin);
+  expect(leaks).toMatchObject([{ notes: [note.body] }, { photos_to_come: 0 }, { photos_to_come: 1 }]);
+  expect(phone.records('queue')).toEqual([]);
+  expect(phone.records('drafts')).toMatchObject([
+    { values: { same_as: leaks[2].id, photos: [photo('report')] } },
+  ]);
+});
+
 test('a tab that stores an old copy of a write does not take photos that another has sent for lost', async () => {
   const phone = await phoneWith(org.staff, [reportWrite(org, {}, [photo('report')])]);
   const [slow, quick] = [startQueueRun(phone), startQueueRun(phone)];
