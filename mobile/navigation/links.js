@@ -15,11 +15,15 @@ const CONFIG = {
  */
 export function createLinks() {
   let waiting = null;
+  // The link whose screen is in front. The saved sign-in that let it open may turn out to have ended.
+  let shown = null;
   let previous = null;
 
   /** Where a session that follows another in the same run starts. The address that opened the app is spent. */
   function carriedOver(session, names) {
     const routes = [{ name: names[0] }];
+    if (!session.user) waiting ??= shown;
+    shown = null;
     if (waiting?.name === 'SignInLink' && session.user) waiting = null;
     if (names.includes(waiting?.name)) {
       routes.splice(waiting.name === names[0] ? 0 : 1, 1, waiting);
@@ -37,7 +41,9 @@ export function createLinks() {
     // A sign-in link outlasts a change of server, unless another link is waiting for the sign-in itself.
     if (route.name === 'SignInLink' && route.params?.server) waiting ??= route;
     if (!isOpen && !session.user?.org_id) waiting = route;
-    if (isOpen) return { routes: route.name === names[0] ? [route] : [{ name: names[0] }, route] };
+    if (route.name === names[0]) return { routes: [route] };
+    if (isOpen && session.user) shown = route;
+    if (isOpen) return { routes: [{ name: names[0] }, route] };
     // Whoever is invited most likely has no account yet.
     return route.name === 'Join' && names.includes('SignUp')
       ? { routes: [{ name: 'SignIn' }, { name: 'SignUp' }] }
@@ -53,6 +59,9 @@ export function createLinks() {
     return {
       initialState,
       onReady: () => (readsAddresses = true),
+      onStateChange(state) {
+        if (state?.routes.at(-1).name !== shown?.name) shown = null;
+      },
       linking: {
         // Only our own scheme and server: a link to any other is not opened.
         prefixes: [APP_SCHEME, session.server].filter(Boolean),

@@ -81,6 +81,18 @@ test('a tab follows another tab’s change of user, and shows nothing of the fir
   await seesNo(second, /North School/);
 });
 
+test('a link to a leak waits for the sign-in when the saved one has ended', async ({ server, org, open }) => {
+  const leak = await org.report();
+  const page = await open(org.contractor);
+  await page.goto('about:blank');
+  await org.contractor.post('/me/password', { current_password: PASSWORD, new_password: 'a new password' });
+
+  await page.goto(`${server.url}/app/leaks/${leak.id}`);
+  await signIn(page, org.contractor.email, 'a new password');
+  await sees(page, leak.description);
+  await sees(page, 'Timeline');
+});
+
 test('someone who created an organization by mistake can still join another', async ({
   server,
   org,
