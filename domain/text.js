@@ -7,6 +7,7 @@ export const foldText = (text) =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
     .replace(/[ßøłđæœıς’]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/\s+/g, ' ')
     .trim();

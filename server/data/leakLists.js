@@ -41,9 +41,9 @@ const page = statement((query, $, shape) => {
     const leaks = paged(filteredLeaks(query, $, shape, building), $, order, shape.resumed);
     return orAny(statusesOf($, shape)).map((status) => (status ? leaks.where('status', '=', status) : leaks));
   });
-  if (pages.length === 1 && !shape.walk) return pages[0].select(columns);
+  if (pages.length === 1 && !shape.walk && !shape.conditions.includes('q')) return pages[0].select(columns);
 
-  // Merging and walking read only the indexes. Just the leaks that make the page are fetched.
+  // Merging, walking and searching read only the indexes. Just the leaks that make the page are fetched.
   const merged = pages
     .map((one) => query.selectFrom(one.select(keys).as('page')).selectAll())
     .reduce((union, one) => union.unionAll(one));
@@ -59,7 +59,7 @@ const page = statement((query, $, shape) => {
 
 export async function listLeaks(store, user, { sort = 'newest', ...filter }) {
   const statuses = filter.status ?? STATUSES;
-  const needsNoStatus = sort === 'newest' && statuses.length === STATUSES.length;
+  const needsNoStatus = sort === 'newest' && statuses.length === STATUSES.length && !filter.q;
   const source = await chooseSource(store.read, user, { ...filter, sort });
   const { shape, values } = prepareFilter(user, { ...filter, status: needsNoStatus ? [] : statuses }, source);
   const db = connectionFor(store, user, { ...filter, sort });

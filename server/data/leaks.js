@@ -1,4 +1,5 @@
 import { placeOf, SEVERITIES } from '../../domain/labels.js';
+import { LIMITS } from '../../domain/limits.js';
 import { foldText } from '../../domain/text.js';
 import { severityRank } from '../../domain/urgency.js';
 import { rowStatement, statement } from './engine/statement.js';
@@ -13,14 +14,20 @@ const sortKeys = (leak) => ({
   crew_key: leak.crew_name ? nameKey(leak.crew_name) : null,
 });
 
+/** Folding can lengthen ligatures many times over, and PostgreSQL limits an index entry to 2,704 bytes. */
+const searchText = (text, maxLength) => Buffer.from(foldText(text)).toString('utf8', 0, 3 * maxLength);
+
 // A search has no line break in it, so it cannot match across one.
 const buildingCopy = (building) => ({
   contractor_company_id: building.contractor_company_id,
   building_name: building.name,
-  building_search: `${foldText(building.address_line)}\n${foldText(building.name)}, `,
+  building_search: `${searchText(building.address_line, LIMITS.line)}\n${searchText(building.name, LIMITS.name)}, `,
 });
 
-const areaCopy = (label) => ({ roof_area_label: label, area_search: label ? `${foldText(label)}, ` : '' });
+const areaCopy = (label) => ({
+  roof_area_label: label,
+  area_search: label ? `${searchText(label, LIMITS.name)}, ` : '',
+});
 
 /** The columns that say where a new leak is. */
 export const placeColumns = (
@@ -33,7 +40,7 @@ export const placeColumns = (
   floor_room,
   ...buildingCopy(place),
   ...areaCopy(place.roof_area_label),
-  place_search: foldText(placeOf({ location_text, floor_room })),
+  place_search: searchText(placeOf({ location_text, floor_room }), LIMITS.line + LIMITS.name + 1),
 });
 
 /** Wakes the polls of those who see this building's leaks: see `topicsOf` in services/notificationPoll.js. */

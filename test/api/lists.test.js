@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { LIMITS } from '../../domain/limits.js';
 import { idsOf, readPages, refusalOf, serve } from './setup.js';
 
 const { newOrganization } = await serve();
@@ -86,6 +88,29 @@ test('search is literal, ignores case and accents, and follows a rename', async 
   const [first, second] = (await org.admin.get('/leaks')).items;
   assert.deepEqual([first.building_name, second.roof_area_label], ['East Yard', 'Pool roof']);
   assert.ok(first.version > depot.version && second.version > gym.version);
+});
+
+test('the longest names and places are stored, and are searched to their end', async () => {
+  const org = await newOrganization();
+  // Irregular, because PostgreSQL compresses an index entry before it measures it.
+  const irregular = (letters, length, seed) =>
+    fc.sample(fc.noBias(fc.constantFrom(...letters)), { numRuns: length, seed }).join('');
+
+  async function reportIn(letters) {
+    const [name, label, floor_room] = [1, 2, 3].map((seed) => irregular(letters, LIMITS.name, seed));
+    const [address_line, location_text] = [4, 5].map((seed) => irregular(letters, LIMITS.line, seed));
+    await org.admin.patch(`/buildings/${org.building.id}`, { name, address_line });
+    await org.admin.patch(`/roof-areas/${org.areas[0].id}`, { label });
+    const leak = await org.report({ roof_area_id: org.areas[0].id, location_text, floor_room });
+    return { leak, texts: [name, label, floor_room, address_line, location_text] };
+  }
+
+  const range = (first, length) => Array.from({ length }, (_, index) => String.fromCharCode(first + index));
+  const found = async (q) => idsOf(await readPages(org.admin, '/leaks', { q }));
+  const korean = await reportIn(range(0xac00, 2000));
+  for (const text of korean.texts) assert.deepEqual(await found(text.slice(-8)), [korean.leak.id]);
+  const ligatures = await reportIn([...range(0x3300, 88), ...range(0x4e00, 400)]);
+  assert.deepEqual(await found(ligatures.texts[0].slice(0, 8)), idsOf([ligatures.leak, korean.leak]));
 });
 
 test('a leak that arrives between pages shifts nothing', async () => {

@@ -1,3 +1,6 @@
+// The indexes by status end with these, so that a search fetches only the leaks that match.
+const SEARCHED = 'building_search, area_search, place_search';
+
 export const createLeaks = ({ key, postgres }) => [
   // A leak repeats its building's organization, company and names, so that a list reads this table alone.
   `create table leaks (
@@ -65,19 +68,19 @@ export const createLeaks = ({ key, postgres }) => [
 
   // These end with what the role scope reads, so that others' leaks are passed over without fetching them.
   'create index leaks_org_newest on leaks (org_id, reported_at, number, building_id)',
-  'create index leaks_org_status on leaks (org_id, status, reported_at, number, building_id)',
+  `create index leaks_org_status on leaks (org_id, status, reported_at, number, building_id, ${SEARCHED})`,
   'create index leaks_org_urgency on leaks (org_id, status, triage_rank, reported_at, number, building_id)',
   'create index leaks_org_arrival on leaks (org_id, status, arrival_order, number, building_id)',
   'create index leaks_org_changes on leaks (org_id, version, building_id, contractor_company_id)',
 
   'create index leaks_company_newest on leaks (contractor_company_id, reported_at, number)',
-  'create index leaks_company_status on leaks (contractor_company_id, status, reported_at, number)',
+  `create index leaks_company_status on leaks (contractor_company_id, status, reported_at, number, ${SEARCHED})`,
   'create index leaks_company_urgency on leaks (contractor_company_id, status, triage_rank, reported_at, number)',
   'create index leaks_company_arrival on leaks (contractor_company_id, status, arrival_order, number)',
   `create index leaks_company_crew on leaks (contractor_company_id, crew_key, status, arrival_order, number)
     where crew_key is not null`,
   'create index leaks_building_newest on leaks (building_id, reported_at, number)',
-  'create index leaks_building_status on leaks (building_id, status, reported_at, number)',
+  `create index leaks_building_status on leaks (building_id, status, reported_at, number, ${SEARCHED})`,
   'create index leaks_area_newest on leaks (building_id, roof_area_id, reported_at, number, status)',
   `create index leaks_undelivered on leaks (contractor_company_id, undelivered_position)
     where undelivered_position is not null`,
