@@ -4,6 +4,7 @@ import { enqueue, queueOf, readQueue } from '../database/queue';
 import { refusalsOf } from '../database/refusals';
 import { releasePhotos } from '../database/unsentPhotos';
 import { buzzSuccess } from '../device/haptics';
+import { nextTask } from '../utils/promises';
 import { selectAccount } from './sessionSlice';
 
 /** A copy, for the screens, of the work that is stored on this device and not on the server yet. */
@@ -46,6 +47,8 @@ export const queueWrites = (writes, draftId) => async (dispatch, getState) => {
     buzzSuccess();
   } finally {
     dispatch(retryNow());
+    // A browser stores without a pause, and would draw the pressed button only after every list.
+    await nextTask();
     await dispatch(showUnsent());
   }
 };

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { uniqueById } from '../utils/leakLists';
 
@@ -11,15 +11,16 @@ export const useLeakChanges = () => useSelector((state) => state.latestLeaks.cha
 /** A query as pages take it. While in view it is fetched again after a reconnection, and whenever `revision` changes. */
 export function useServerData(query, revision) {
   const { currentData, error, isFetching, isUninitialized, refetch } = query;
-  const inView = useIsFocused();
   const wanted = `${useSelector((state) => state.connection.reconnections)}/${revision}`;
   const fetched = useRef(wanted);
 
-  useEffect(() => {
-    if (!inView || isFetching || isUninitialized || fetched.current === wanted) return;
-    fetched.current = wanted;
-    refetch();
-  }, [inView, isFetching, isUninitialized, wanted, refetch]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isFetching || isUninitialized || fetched.current === wanted) return;
+      fetched.current = wanted;
+      refetch();
+    }, [isFetching, isUninitialized, wanted, refetch]),
+  );
 
   return { data: error?.status === 404 ? undefined : currentData, error, isFetching, refresh: refetch };
 }

@@ -1,3 +1,5 @@
+export const nextTask = () => new Promise((resolve) => setTimeout(resolve));
+
 /** Calls with the same first argument share one run while it lasts. */
 export function shareInFlight(work) {
   const running = new Map();

@@ -22,15 +22,7 @@ function crewLine({ crew_name, arrived_at, planned_arrival }) {
 }
 
 /** In a triage list, `step` is the leak's next action, and the row can be ticked. */
-export const LeakRow = memo(function LeakRow({
-  leak,
-  now,
-  step,
-
-  isOpen,
-  onOpen,
-  onStep,
-}) {
+export const LeakRow = memo(function LeakRow({ leak, now, step, isOpen, onOpen, onStep }) {
   const thumbnail = leak.thumbnail_id ? { id: leak.thumbnail_id } : leak.photos?.[0];
   const age = step ? `Waiting ${formatSpan(leak.reported_at, now)}` : formatAge(leak.reported_at, now);
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useReadWhileInView } from '../../hooks/useAlerts';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useUser } from '../../hooks/useSession';
@@ -18,13 +18,10 @@ import { Notes, Repairs, Timeline } from './LeakRecord';
 import { isLive } from './LeakTags';
 import { SiteDetails, WhereAndWhat } from './SiteDetails';
 
-/** A leak's details and actions, as a page of its own or beside the list. `query` comes from useLeak and has data. */
-export function LeakView({ query }) {
-  const leak = query.data;
+const Sections = memo(function Sections({ leak, waiting }) {
   const user = useUser();
   const navigation = useNavigation();
   const { shareJobSheet } = useDocuments();
-  useReadWhileInView(leak);
 
   // What lies below the first screenful is drawn just after it, so that the leak opens sooner.
   const drawsAll = useDeferredValue(true, false);
@@ -51,7 +48,7 @@ export function LeakView({ query }) {
       </ActionButtons>
       {hasDetails && !isContractor && isLive(leak) && <AlertProof leak={leak} />}
       <WhereAndWhat leak={leak} />
-      {!hasDetails && <Waiting queries={[{ ...query, data: undefined }]} />}
+      {waiting}
       {hasDetails && drawsAll && (
         <>
           <SiteDetails
@@ -71,4 +68,10 @@ export function LeakView({ query }) {
       {hasDetails && drawsAll && <Timeline entries={leak.timeline} />}
     </Screen>
   );
+});
+
+/** A leak's details and actions, as a page of its own or beside the list. `query` comes from useLeak and has data. */
+export function LeakView({ query: { data: leak, ...progress } }) {
+  useReadWhileInView(leak);
+  return <Sections leak={leak} waiting={!leak.timeline && <Waiting queries={[progress]} />} />;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useServerData';
 import { shared } from '../../styles/shared';
@@ -8,7 +8,9 @@ import { Notice } from './Notice';
 import { ScreenFrame } from './Screen';
 import { Waiting } from './Waiting';
 
-const Gap = () => <View style={styles.gap} />;
+const Gap = memo(function Gap() {
+  return <View style={styles.gap} />;
+});
 
 /**
  * A screen for a list from useServerData or usePagedData. `top` stays in place, and `header` scrolls with the rows.
