@@ -80,7 +80,7 @@ export const createLeaks = ({ key, postgres }) => [
   `create index leaks_company_crew on leaks (contractor_company_id, crew_key, status, arrival_order, number)
     where crew_key is not null`,
   'create index leaks_building_newest on leaks (building_id, reported_at, number)',
-  `create index leaks_building_status on leaks (building_id, status, reported_at, number, ${SEARCHED})`,
+  `create index leaks_building_status on leaks (building_id, status, reported_at, number, triage_rank, ${SEARCHED})`,
   'create index leaks_area_newest on leaks (building_id, roof_area_id, reported_at, number, status)',
   `create index leaks_undelivered on leaks (contractor_company_id, undelivered_position)
     where undelivered_position is not null`,
