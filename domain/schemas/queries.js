@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { SOURCES, STATUSES } from '../labels.js';
+import { SORTS } from '../leakOrder.js';
 import { LIMITS } from '../limits.js';
 import {
   between,
@@ -39,7 +40,7 @@ export const leakListSchema = z.object({
   ...pageSchema.shape,
   ...leakFilterSchema.shape,
   status: optional(statuses),
-  sort: choice(['newest', 'urgency', 'arrival']).default('newest'),
+  sort: choice(Object.keys(SORTS)).default('newest'),
 });
 
 export const historySchema = pageSchema.extend({

@@ -3,6 +3,7 @@ import { alertsSlice } from './alertsSlice';
 import { connectionSlice } from './connectionSlice';
 import { keepForOffline } from './keepForOffline';
 import { latestLeaksSlice } from './latestLeaksSlice';
+import { patchLongLists } from './patchLongLists';
 import { preferencesSlice } from './preferencesSlice';
 import { selectionSlice } from './selectionSlice';
 import { serverData } from './serverData';
@@ -29,6 +30,7 @@ export function createStore() {
       defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }).concat(
         serverData.middleware,
         keepForOffline(runtime),
+        patchLongLists,
       ),
     // The default waits for an animation frame, which a hidden browser tab never gets.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),

@@ -14,6 +14,11 @@ export function listFilter(user, { tab, crew, q }) {
   };
 }
 
+export const isNarrowed = (filter) => Boolean(filter?.q || filter?.crew || filter?.building_id);
+
+export const hasStatus = (statuses) => (leak) =>
+  !statuses || statuses.split(',').includes(leak.confirmed_status ?? leak.status);
+
 /** Puts a `{ heading, leaks }` entry before each building's leaks. Buildings keep the order of their first leak. */
 export function groupByBuilding(leaks) {
   const groups = new Map();
@@ -31,6 +36,18 @@ export const titleOf = (leak) => `Leak ${leak.number}, ${leak.building_name}`;
 
 /** So many pages of a list are kept for use offline. A longer one is costly to fetch again. */
 export const KEPT_PAGES = 2;
+
+export const isLong = (pages) => pages?.length > KEPT_PAGES;
+
+/** Pages in which the `changed` leaks replace their older rows. Those that join the list end its last page. */
+export function withChanged(pages, changed, statuses) {
+  const byId = new Map(changed.map((leak) => [leak.id, leak]));
+  const newest = (leak) => (byId.get(leak.id)?.version > leak.version ? byId.get(leak.id) : leak);
+  const listed = new Set(pages.flatMap((page) => page.items.map((leak) => leak.id)));
+  const patched = pages.map((page) => ({ ...page, items: page.items.map(newest) }));
+  patched.at(-1).items.push(...changed.filter(({ id }) => !listed.has(id)).filter(hasStatus(statuses)));
+  return patched;
+}
 
 const PLACING_FIELDS = ['status', 'urgent', 'severity', 'crew_name', 'planned_arrival'];
 

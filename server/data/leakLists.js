@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { STATUSES } from '../../domain/labels.js';
+import { SORTS } from '../../domain/leakOrder.js';
 import { LIMITS } from '../../domain/limits.js';
 import { leakReply } from '../../domain/replies/leaks.js';
 import { TAB_STATUSES } from '../../domain/statusFlow.js';
@@ -18,11 +19,14 @@ import { inScope, scopeValues } from './scope.js';
 
 export const ROW_COLUMNS = Object.keys(leakReply.shape);
 
-export const ORDERS = {
-  newest: { keys: { reported_at: TEXT, number: INTEGER }, descending: true },
-  urgency: { keys: { triage_rank: INTEGER, reported_at: TEXT, number: INTEGER } },
-  arrival: { keys: { arrival_order: TEXT, number: INTEGER } },
-};
+const KEY_TYPES = { triage_rank: INTEGER, arrival_order: TEXT, reported_at: TEXT, number: INTEGER };
+
+const typed = ({ keys, descending }) => ({
+  keys: Object.fromEntries(keys.map((key) => [key, KEY_TYPES[key]])),
+  descending,
+});
+
+export const ORDERS = Object.fromEntries(Object.entries(SORTS).map(([name, sort]) => [name, typed(sort)]));
 
 /** Whatever no index answers goes to the connection for long reads. */
 function connectionFor(store, { role }, { q, crew, source_category, sort }) {

@@ -1,16 +1,14 @@
-import { placeOf, SEVERITIES } from '../../domain/labels.js';
+import { placeOf } from '../../domain/labels.js';
+import { SORT_KEYS } from '../../domain/leakOrder.js';
 import { LIMITS } from '../../domain/limits.js';
 import { foldText } from '../../domain/text.js';
-import { severityRank } from '../../domain/urgency.js';
 import { rowStatement, statement } from './engine/statement.js';
 import { assignments, insertRow, nameKey } from './rows.js';
 import { inScope, scopeValues } from './scope.js';
 
-const AFTER_EVERY_TIME = '9999';
-
 const sortKeys = (leak) => ({
-  triage_rank: (leak.urgent ? 0 : SEVERITIES.length) - severityRank(leak.severity),
-  arrival_order: leak.planned_arrival ?? AFTER_EVERY_TIME,
+  triage_rank: SORT_KEYS.triage_rank(leak),
+  arrival_order: SORT_KEYS.arrival_order(leak),
   crew_key: leak.crew_name ? nameKey(leak.crew_name) : null,
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { inOrder, SORTS } from '../../domain/leakOrder.js';
 import { LIMITS } from '../../domain/limits.js';
 import { idsOf, readPages, refusalOf, serve } from './setup.js';
 
@@ -43,6 +44,22 @@ test('triage order is urgent first, then severity, then longest waiting', async 
   }
   await org.act(org.staff, minor, 'worsen', { severity: 'severe' });
   assert.deepEqual((await triage(org.contractor)).slice(0, 2), idsOf([minor, severe]));
+});
+
+test('the app sorts rows as the server does, in every order', async () => {
+  const org = await newOrganization();
+  for (const fields of [{ severity: 'minor' }, { severity: 'severe' }, {}, { active_water: true }, {}])
+    await org.report(fields);
+  for (const planned_arrival of ['2090-01-01T15:00:00Z', undefined, '2090-01-01T09:00:00Z']) {
+    const leak = await org.leakIn('acknowledged');
+    await org.act(org.contractor, leak, 'dispatch', { crew_name: 'Crew A', planned_arrival });
+  }
+
+  for (const sort of Object.keys(SORTS)) {
+    const listed = await readPages(org.contractor, '/leaks', { sort });
+    assert.equal(listed.length, 8);
+    assert.deepEqual(inOrder(listed.toReversed(), sort), listed);
+  }
 });
 
 test("a crew's jobs come in arrival order, however its name is typed", async () => {
