@@ -1,30 +1,35 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectionChanged, selectionSet } from '../context/selectionSlice';
 
 const idsOf = (leaks) => leaks.map((leak) => leak.id);
 
 /** Which of the listed leaks are ticked. One that leaves the list, because a colleague took it, no longer counts. */
-export function useSelection(leaks, loadMore) {
+export function useSelection(leaks, { hasMore, loadMore, error }) {
   const dispatch = useDispatch();
   const ticked = useSelector((state) => state.selection);
   const selected = useMemo(() => {
     const ids = new Set(ticked);
     return leaks.filter((leak) => ids.has(leak.id));
   }, [leaks, ticked]);
-  const select = (some) => dispatch(selectionChanged({ ids: idsOf(some), selected: true }));
+
+  // All means the pages not loaded yet too. Until the last has come, this holds the ids that it has ticked.
+  const tickedSoFar = useRef(null);
+  useEffect(() => {
+    if (selected.length === 0) tickedSoFar.current = null;
+    if (!tickedSoFar.current) return;
+    const ids = idsOf(leaks).filter((id) => !tickedSoFar.current.has(id));
+    tickedSoFar.current = hasMore && !error ? new Set(idsOf(leaks)) : null;
+    if (ids.length > 0) dispatch(selectionChanged({ ids, selected: true }));
+    loadMore?.();
+  }, [selected, leaks, hasMore, loadMore, error, dispatch]);
 
   return {
     selected,
     clear: () => dispatch(selectionSet([])),
-    /** All means the pages not loaded yet too. */
-    async selectAll() {
-      select(leaks);
-      for (let more = Boolean(loadMore); more;) {
-        const { data, hasNextPage, isError } = await loadMore();
-        select(data.pages.at(-1).items);
-        more = hasNextPage && !isError;
-      }
+    selectAll() {
+      tickedSoFar.current = new Set(idsOf(leaks));
+      dispatch(selectionChanged({ ids: idsOf(leaks), selected: true }));
     },
   };
 }

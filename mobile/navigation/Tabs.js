@@ -15,6 +15,9 @@ import { HEADER_OPTIONS } from './theme';
 
 const Tab = createBottomTabNavigator();
 
+// A badge is otherwise cut off at the width of its icon.
+const FULL_BADGE = { tabBarBadge: '99+', tabBarBadgeStyle: { minWidth: 35, end: -11 } };
+
 export const TAB_PATHS = {
   Leaks: 'leaks',
   Inbox: 'inbox',
@@ -57,7 +60,7 @@ export function Tabs({ navigation }) {
     <Button kind="link" icon="add" label="Log a leak" onPress={() => navigation.navigate('ReportLeak')} />
   );
   const badge = unread > 0 && {
-    tabBarBadge: unread > 99 ? '99+' : unread,
+    ...(unread > 99 ? FULL_BADGE : { tabBarBadge: unread }),
     tabBarAccessibilityLabel: `Inbox, ${unread} unread`,
   };
 

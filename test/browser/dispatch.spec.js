@@ -14,9 +14,11 @@ import {
   sees,
   seesNo,
   showTab,
+  text,
 } from './support/steps.js';
 
 const HOUR_MS = 3_600_000;
+const OPEN_TAB = /\/leaks\?.*status=reported/;
 const rows = (page) => button(page, /^Leak \d+ ·/);
 const numbered = (...numbers) => numbers.map((number) => new RegExp(`^Leak ${number}`));
 const times = (count, make) => Promise.all(Array.from({ length: count }, (unused, index) => make(index)));
@@ -113,6 +115,51 @@ test.describe(() => {
       expect(timeline.map(({ type }) => type)).toEqual(['reported', 'acknowledged']);
     }
   });
+});
+
+test('Select all ticks every page, also when tapped while the list is being fetched', async ({
+  org,
+  open,
+}) => {
+  await times(120, () => org.report());
+  const dispatcher = await open(org.contractor);
+  await expect(rows(dispatcher).first()).toBeVisible();
+  const isWhole = (element) => element.scrollWidth <= element.clientWidth;
+  expect(await text(dispatcher, '99+').evaluate(isWhole)).toBe(true);
+
+  await dispatcher.route(OPEN_TAB, (route) => sees(dispatcher, /\d selected$/).then(() => route.continue()));
+  await Promise.all([dispatcher.waitForRequest(OPEN_TAB), org.report()]);
+  await checkbox(dispatcher, 'Select all').click();
+  await sees(dispatcher, '121 selected');
+});
+
+test('a long list takes new, worse and acknowledged leaks without fetching its pages again', async ({
+  org,
+  open,
+}) => {
+  await times(120, () => org.report());
+  const last = await org.report();
+  const dispatcher = await open(org.contractor);
+  await checkbox(dispatcher, 'Select all').click();
+  await sees(dispatcher, '121 selected');
+  await press(dispatcher, 'Clear');
+  const neverAnswer = () => {};
+  await dispatcher.route(OPEN_TAB, neverAnswer);
+  const startsWith = async (...numbers) => {
+    for (const [index, title] of numbered(...numbers).entries())
+      await expect(rows(dispatcher).nth(index)).toHaveText(title);
+  };
+
+  const dripping = await org.report({ active_water: true });
+  await startsWith(1122, 1001);
+  await org.act(org.staff, last, 'worsen', { severity: 'severe' });
+  await startsWith(1121, 1122, 1001);
+  await org.report({ severity: 'minor' });
+  await org.act(org.contractor2, dripping, 'acknowledge');
+  await startsWith(1121, 1001, 1002);
+
+  await checkbox(dispatcher, 'Select all').click();
+  await sees(dispatcher, '122 selected');
 });
 
 test('the triage list is ordered, searched, and stands beside the open leak at a desk', async ({

@@ -48,7 +48,7 @@ export function LeakList({ openId, onOpen }) {
   const user = useUser();
   const now = useNow();
   const home = useHome();
-  const selection = useSelection(home.leaks, home.list.loadMore);
+  const selection = useSelection(home.leaks, home.list);
   const { drafts, discardDraft } = useUnsentWork();
   const { start, openDraft } = useLeakActions();
   const isContractor = user.role === 'contractor';
