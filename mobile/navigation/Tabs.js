@@ -16,7 +16,7 @@ import { HEADER_OPTIONS } from './theme';
 const Tab = createBottomTabNavigator();
 
 // A badge is otherwise cut off at the width of its icon.
-const FULL_BADGE = { tabBarBadge: '99+', tabBarBadgeStyle: { minWidth: 35, end: -11 } };
+const FULL_BADGE = { tabBarBadge: '99+', tabBarBadgeStyle: { minWidth: 32, paddingHorizontal: 0, end: -7 } };
 
 export const TAB_PATHS = {
   Leaks: 'leaks',
