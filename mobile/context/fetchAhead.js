@@ -7,7 +7,7 @@ import { leakQueries } from './leakQueries';
 
 const PAUSE_MS = 1500;
 const JOB_STATUSES = ['acknowledged', 'dispatched'];
-// A building's access notes can change while its leaks keep their versions.
+// Phone numbers and earlier leaks can change while a leak keeps its version.
 const SITE_FACTS_KEEP_MS = 10 * MINUTE_MS;
 const MOST_JOBS = 100;
 const FRESH = { subscribe: false, forceRefetch: true };

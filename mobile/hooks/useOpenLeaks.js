@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 import { LIMITS } from '../../domain/limits.js';
 import { UNFINISHED_STATUSES } from '../../domain/statusFlow.js';
 import { leakQueries } from '../context/leakQueries';
+import { reportPhotosOf } from '../utils/leakFacts';
 import { listFilter, uniqueById } from '../utils/leakLists';
 import { useLeakList } from './useLeakList';
 import { useUser } from './useSession';
@@ -35,9 +36,7 @@ export function usePhotoRoom() {
     prepare: leakQueries.usePrefetch('leak', { force: true }),
     roomOf(leakId) {
       const leak = leakId && leakQueries.endpoints.leak.select(leakId)(store.getState()).data;
-      const taken = leak
-        ? leak.photos.filter(({ kind }) => kind === 'report').length + leak.photos_to_come
-        : 0;
+      const taken = leak ? reportPhotosOf(leak).length + leak.photos_to_come : 0;
       return Math.max(0, LIMITS.reportPhotos - taken);
     },
   };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { roleAccessOf } from '../../domain/access.js';
 import { inviteSchema } from '../../domain/schemas/people.js';
-import { AccessFields, accessOf } from '../components/admin/AccessFields';
+import { AccessFields } from '../components/admin/AccessFields';
 import { InviteCode } from '../components/admin/InviteCode';
 import { FormScreen } from '../components/form/FormScreen';
 import { TextField } from '../components/form/TextField';
@@ -44,7 +45,7 @@ export function Invite({ route, navigation }) {
     );
   }
   if (!loaded) return <Waiting queries={[buildings, companies]} />;
-  const submit = (values) => invite({ email: values.email, ...accessOf(values) }).then(setCreated);
+  const submit = (values) => invite({ email: values.email, ...roleAccessOf(values) }).then(setCreated);
   return (
     <InviteForm
       role={route.params?.role}

@@ -1,5 +1,6 @@
+import { roleAccessOf } from '../../domain/access.js';
 import { personSchema } from '../../domain/schemas/people.js';
-import { AccessFields, accessOf } from '../components/admin/AccessFields';
+import { AccessFields } from '../components/admin/AccessFields';
 import { FormScreen } from '../components/form/FormScreen';
 import { useDialog } from '../components/modal/dialogContext';
 import { Button } from '../components/ui/Button';
@@ -14,7 +15,7 @@ import { factsOf } from '../utils/leakFacts';
 
 function Editor({ person, save, onDone, ...choices }) {
   const dialog = useDialog();
-  const form = useSchemaForm(personSchema, accessOf(person));
+  const form = useSchemaForm(personSchema, roleAccessOf(person));
   const { id, display_name, email, phone, active } = person;
 
   async function deactivate() {
@@ -27,7 +28,7 @@ function Editor({ person, save, onDone, ...choices }) {
     <FormScreen
       form={form}
       submitLabel="Save role and access"
-      onSubmit={(values) => save({ id, ...accessOf(values) }).then(onDone)}
+      onSubmit={(values) => save({ id, ...roleAccessOf(values) }).then(onDone)}
     >
       <FactCard
         title={display_name}

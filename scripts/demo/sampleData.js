@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '../../domain/time.js';
 import { signUp } from '../../test/support/accounts.js';
 import { drawPicture } from './pictures.js';
-
-const HOUR_MS = 3_600_000;
 
 const BUILDINGS = [
   {

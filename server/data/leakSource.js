@@ -1,7 +1,8 @@
+import { hasOwnBuildings } from '../../domain/access.js';
 import { rowStatement, statement } from './engine/statement.js';
 import { conditionsOf } from './leakFilter.js';
 import { countUpTo } from './paging.js';
-import { hasOwnBuildings, inScope, ownBuildingIds, scopeValues } from './scope.js';
+import { inScope, ownBuildingIds, scopeValues } from './scope.js';
 
 const FEW_BUILDINGS = 4;
 const MANY_LEAKS = 1000;

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
+import { hasOwnBuildings } from '../../domain/access.js';
 import { asList, listed, rowStatement, statement } from './engine/statement.js';
 import { fetchPage, paged } from './paging.js';
-
-export const hasOwnBuildings = (role) => role === 'staff' || role === 'owner';
 
 export function ownBuildingIds(role, $) {
   const granted = sql`select building_id from building_access where user_id = ${$.viewer_id}`;

@@ -1,7 +1,7 @@
+import { roleAccessOf } from '../../domain/access.js';
 import { CONTRACTOR_NEEDS_COMPANY } from '../../domain/schemas/people.js';
 import { visibleBuildingIds } from '../data/buildings.js';
 import { dropAlertsOutOfScope } from '../data/notifications.js';
-import { hasOwnBuildings } from '../data/scope.js';
 import { updateUser } from '../data/users.js';
 import { found, invalid } from '../refusals.js';
 import { requireCompany } from './companies.js';
@@ -14,11 +14,7 @@ export async function checkAccess(tx, admin, { role, building_ids = [], contract
   const known = new Set(building_ids.length > 0 ? await visibleBuildingIds(tx, admin) : []);
   building_ids.forEach((id) => found(known.has(id), 'building'));
 
-  return {
-    role,
-    building_ids: hasOwnBuildings(role) ? building_ids : [],
-    contractor_company_id: role === 'contractor' ? contractor_company_id : null,
-  };
+  return roleAccessOf({ role, building_ids, contractor_company_id });
 }
 
 /**

@@ -71,7 +71,6 @@ export function createClient(url, accessToken) {
     get: (path, query) => succeed('GET', path, { query }),
     post: (path, body) => succeed('POST', path, { body }),
     patch: (path, body) => succeed('PATCH', path, { body }),
-    delete: (path) => succeed('DELETE', path),
     upload: (leakId, file, fields) =>
       succeed(
         'POST',

@@ -80,7 +80,6 @@ export async function startPostgresCluster() {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     stop,
-    restart: () => stop().then(start),
     close: () => stop().finally(removeFolder),
   };
 }

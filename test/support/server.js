@@ -11,9 +11,9 @@ import { createDatabase } from './postgres.js';
  * Starts the real server as a process, on a free port and with a new DATA_DIR. `env` holds its settings: none
  * is inherited. Rate limits are lifted unless it sets RATE_LIMIT_FACTOR, and CLOCK_AHEAD_MS sets its clock
  * ahead. With TEST_DATABASE_URL in this process's environment, it gets a new database on that PostgreSQL
- * server. `cli` is another copy of the command, and `under` is a command line that runs Node.
+ * server. `cli` is another copy of the command.
  */
-export async function startTestServer(env = {}, { cli = paths.cli, under = [] } = {}) {
+export async function startTestServer(env = {}, { cli = paths.cli } = {}) {
   const cluster = process.env.TEST_DATABASE_URL;
   const database = cluster && !('DATABASE_URL' in env) ? await createDatabase(cluster) : null;
   const dataDir = env.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'roof-leak-test-')));
@@ -30,8 +30,7 @@ export async function startTestServer(env = {}, { cli = paths.cli, under = [] } 
   function launch() {
     const modules = [paths.endWithParent, ...(settings.CLOCK_AHEAD_MS ? [paths.clockAhead] : [])];
     const imports = modules.map((file) => `--import=${pathToFileURL(file)}`);
-    const [program, ...options] = [...under, process.execPath, ...imports, cli];
-    child = spawn(program, options, { env: { PATH: process.env.PATH, ...settings } });
+    child = spawn(process.execPath, [...imports, cli], { env: { PATH: process.env.PATH, ...settings } });
     const start = output.length;
     return new Promise((resolve, reject) => {
       function record(text) {

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { hasOwnBuildings } from '../../../domain/access.js';
 import { ROLE_LABELS } from '../../../domain/labels.js';
 import { useSearched } from '../../hooks/useSearched';
 import { labelOptions, recordOptions } from '../../utils/options';
@@ -53,12 +54,3 @@ export function AccessFields({ buildings, companies }) {
     </>
   );
 }
-
-const hasOwnBuildings = (role) => role === 'staff' || role === 'owner';
-
-/** Leaves out what was chosen for another role than the final one. */
-export const accessOf = ({ role, building_ids, contractor_company_id }) => ({
-  role,
-  building_ids: hasOwnBuildings(role) ? building_ids : [],
-  contractor_company_id: role === 'contractor' ? contractor_company_id : null,
-});

@@ -1,0 +1,8 @@
+export const hasOwnBuildings = (role) => role === 'staff' || role === 'owner';
+
+/** A role with its buildings or its company. What the role has no use for is left out. */
+export const roleAccessOf = ({ role, building_ids, contractor_company_id }) => ({
+  role,
+  building_ids: hasOwnBuildings(role) ? building_ids : [],
+  contractor_company_id: role === 'contractor' ? contractor_company_id : null,
+});
