@@ -4,7 +4,11 @@ const MOST_ROWS = 500;
 
 function takeNewer(state, leaks) {
   const newer = leaks.filter((leak) => !(state.rows[leak.id]?.version >= leak.version));
-  for (const leak of newer) state.rows[leak.id] = leak;
+  for (const leak of newer) {
+    // Moved to the end, since the rows at the start are the ones that make room.
+    delete state.rows[leak.id];
+    state.rows[leak.id] = leak;
+  }
   for (const id of Object.keys(state.rows).slice(0, -MOST_ROWS)) delete state.rows[id];
   state.changes += newer.length;
 }
