@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { errorReply } from '../../domain/replies/errors.js';
 import { readSettings } from '../../server/settings.js';
-import { PASSWORD, signIn, startTestServer } from '../support/index.js';
+import { PASSWORD, signIn, signUp, startTestServer } from '../support/index.js';
 import { serve, statusOf } from './setup.js';
 
 const { server, newOrganization, anonymous } = await serve({ RATE_LIMIT_FACTOR: 1, LOG_LEVEL: 'debug' });
@@ -83,6 +83,19 @@ test('guessing invite codes is stopped', async () => {
     statusOf(org.staff2.post('/invites/redeem', { code: 'CCCC-CCCC' })),
   );
   assert.deepEqual([...new Set(await Promise.all(guesses))].sort(), [404, 429]);
+});
+
+test('a flood of sign-ups or invites is stopped', async (t) => {
+  // A hundredth of the limits: two sign-ups and three invites.
+  const { url } = (await serve({ RATE_LIMIT_FACTOR: 0.01 }, t)).server;
+  const admin = await signUp(url, 'first@example.com');
+  await signUp(url, 'second@example.com');
+  assert.equal(await statusOf(signUp(url, 'third@example.com')), 429);
+
+  await admin.post('/organizations', { name: 'Test District' });
+  const invite = () => admin.post('/invites', { email: 'staff@example.com', role: 'staff' });
+  for (let count = 0; count < 3; count++) await invite();
+  assert.equal(await statusOf(invite()), 429);
 });
 
 test('no secret reaches the log', async () => {

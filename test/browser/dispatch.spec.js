@@ -211,6 +211,32 @@ test('a rescheduled arrival is right for a viewer in another time zone', async (
   await sees(owner, /No roof access/);
 });
 
+test('several jobs are rescheduled and marked on site together, and keep their crews', async ({
+  org,
+  open,
+}) => {
+  await dispatched(org, 'Truck 1', 1);
+  await dispatched(org, 'Truck 2', 2);
+  const dispatcher = await open(org.contractor, { timezoneId: 'UTC' });
+  await showTab(dispatcher, 'In progress');
+  await checkbox(dispatcher, 'Select all').click();
+  await press(dispatcher, 'Reschedule (2)');
+  await choose(dispatcher, 'Unsafe weather');
+  await choose(dispatcher, 'Tomorrow morning');
+  await press(dispatcher, 'Reschedule');
+  await expect(rows(dispatcher)).toHaveText([/Truck 1, due \w+ 8:00 AM/, /Truck 2, due \w+ 8:00 AM/]);
+
+  await checkbox(dispatcher, 'Select all').click();
+  await press(dispatcher, 'Crew on site (2)');
+  const visit = { planned_arrival: expect.stringContaining('T08:00:00'), arrived_at: expect.any(String) };
+  await expect
+    .poll(async () => (await org.admin.get('/leaks')).items)
+    .toMatchObject([
+      { ...visit, crew_name: 'Truck 2' },
+      { ...visit, crew_name: 'Truck 1' },
+    ]);
+});
+
 test('a contractor logs a leak that was phoned in', async ({ org, open }) => {
   const dispatcher = await open(org.contractor);
   await press(dispatcher, 'Log a leak');

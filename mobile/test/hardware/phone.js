@@ -37,6 +37,7 @@ export function createPhone() {
     locationAllowed: false,
     findPosition: () => new Promise(() => {}),
     shared: [],
+    openedUrls: [],
     haptics: [],
     backgroundTasks: new Set(),
 

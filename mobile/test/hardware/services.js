@@ -58,7 +58,10 @@ export const serviceFakes = (run) => ({
   ...backgroundTasks(run),
   '@react-native-community/netinfo': netInfo(run),
   'expo-location': location(run),
-  'expo-linking': { getInitialURL: async () => run.openedBy },
+  'expo-linking': {
+    getInitialURL: async () => run.openedBy,
+    openURL: async (url) => void run.phone.openedUrls.push(url),
+  },
   'expo-haptics': {
     NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
     notificationAsync: async (type) => void run.phone.haptics.push(type),

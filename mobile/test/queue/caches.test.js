@@ -1,3 +1,5 @@
+import { existsSync, utimesSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { makeJpeg } from '../../../test/support/jpeg';
 import { readUri } from '../hardware/fileSystem';
@@ -23,6 +25,16 @@ test('a download that meets a full disk leaves no half photo to be shown later',
   phone.isFull = false;
   const file = readUri(await run.photoUri(phone.account, photo));
   expect(await sharp(file).metadata()).toMatchObject({ width: 640 });
+});
+
+test('cached photos stay within their budget: the oldest go', async () => {
+  const { id } = await org.report();
+  const cacheOne = async () => run.photoUri(phone.account, await org.staff.upload(id, await makeJpeg()));
+  const [older, newer] = [await cacheOne(), await cacheOne()];
+  utimesSync(fileURLToPath(older), 0, 0);
+  await run.trimPhotoCache(readUri(newer).length);
+
+  expect([older, newer].map((uri) => existsSync(fileURLToPath(uri)))).toEqual([false, true]);
 });
 
 test('cached replies stay within their budget: the oldest go, and essential ones stay', async () => {

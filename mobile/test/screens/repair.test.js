@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { leaksSeenBy, serveTests } from '../support/backend';
-import { addPhotos, openAs, openLeak, plainPhotos, startRepair, untilSent } from '../support/steps';
+import { addPhotos, openAs, openLeak, plainPhotos, reopen, startRepair, untilSent } from '../support/steps';
 
 const backend = serveTests();
 
@@ -72,4 +72,23 @@ test('the owner reopens a completed repair, and the contractor is alerted', asyn
   await contractor.press(/Leak 1001 reopened/);
   await contractor.sees(/Dripping again/);
   expect(await leaksSeenBy(org.admin)).toMatchObject([{ status: 'reported' }]);
+});
+
+test('a repair’s draft and its photo survive a killed app', async () => {
+  const org = await backend.newOrganization();
+  const leak = await org.leakIn('dispatched');
+  const first = await openAs(org.contractor, backend);
+  await openLeak(first, leak, 'In progress');
+  await startRepair(first);
+  await addPhotos(first, plainPhotos(1), 'After photos: Camera');
+  await first.until(() => first.phone.records('drafts')[0]?.values.photos.length === 1);
+
+  const app = reopen(first);
+  await app.press('Open draft');
+  await app.press('Save repair');
+  await app.sees('How does the job stand?');
+  await untilSent(app);
+  expect(await leaksSeenBy(org.admin)).toMatchObject([
+    { repairs: [{ work_performed: 'Welded a patch', labor_hours: 1.5 }], photos: [{ kind: 'after' }] },
+  ]);
 });
