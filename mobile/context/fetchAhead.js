@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../domain/time.js';
 import { cachePhoto } from '../database/photoCache';
-import { KEPT_PAGES, listFilter } from '../utils/leakLists';
+import { itemsOf, KEPT_PAGES, listFilter } from '../utils/leakLists';
 import { coalesced } from '../utils/promises';
 import { buildingQueries } from './buildingQueries';
 import { leakQueries } from './leakQueries';
@@ -26,7 +26,7 @@ export function createFetchAhead(account, dispatch, getState) {
     if (pageCount() <= KEPT_PAGES) list = await dispatch(leakList.initiate(filter, FRESH));
     if (pageCount() === 1 && list.hasNextPage)
       list = await dispatch(leakList.initiate(filter, { subscribe: false, direction: 'forward' }));
-    return list?.data?.pages.flatMap((page) => page.items) ?? [];
+    return itemsOf(list?.data?.pages);
   }
 
   async function fetchJob({ id, version }) {

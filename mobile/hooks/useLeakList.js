@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { inOrder } from '../../domain/leakOrder.js';
 import { leakQueries } from '../context/leakQueries';
-import { hasStatus, isLong, isNarrowed, newestMisplaced } from '../utils/leakLists';
+import { hasStatus, isLong, isNarrowed, itemsOf, newestMisplaced } from '../utils/leakLists';
 import { asExpected } from '../utils/pendingWork';
 import { usePagedData } from './useServerData';
 
@@ -13,12 +13,7 @@ function useRevision(pages, status) {
   const [highest, setHighest] = useState(0);
   const misplaced = useMemo(
     () =>
-      isLong(pages)
-        ? newestMisplaced(
-            Object.values(rows).filter(hasStatus(status)),
-            pages.flatMap((page) => page.items),
-          )
-        : 0,
+      isLong(pages) ? newestMisplaced(Object.values(rows).filter(hasStatus(status)), itemsOf(pages)) : 0,
     [rows, status, pages],
   );
   if (misplaced > highest) setHighest(misplaced);

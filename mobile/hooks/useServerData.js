@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { uniqueById } from '../utils/leakLists';
+import { itemsOf, uniqueById } from '../utils/leakLists';
 
 export const useOnline = () => useSelector((state) => state.connection.online);
 
@@ -25,24 +25,24 @@ export function useServerData(query, revision) {
   return { data: error?.status === 404 ? undefined : currentData, error, isFetching, refresh: refetch };
 }
 
-/** Whether a form may take its first values from these queries: they have data, and no newer is on its way. */
-export function useLoaded(queries) {
-  const [wereCurrent, setWereCurrent] = useState(false);
-  if (!wereCurrent && queries.every((query) => query.data && !query.isFetching)) setWereCurrent(true);
-  return wereCurrent && queries.every((query) => query.data);
-}
-
 /** The same for a paged list: `data` is the items of every page so far. */
 export function usePagedData(query, revision) {
   const { data, ...rest } = useServerData(query, revision);
   const { hasNextPage, isFetching, fetchNextPage } = query;
   return {
     ...rest,
-    data: useMemo(() => data && uniqueById(data.pages.flatMap((page) => page.items)), [data]),
+    data: useMemo(() => data && uniqueById(itemsOf(data.pages)), [data]),
     firstPage: data?.pages[0],
     hasMore: hasNextPage,
     loadMore: hasNextPage && !isFetching && !rest.error ? fetchNextPage : undefined,
   };
+}
+
+/** Whether a form may take its first values from these queries: they have data, and no newer is on its way. */
+export function useLoaded(queries) {
+  const [wereCurrent, setWereCurrent] = useState(false);
+  if (!wereCurrent && queries.every((query) => query.data && !query.isFetching)) setWereCurrent(true);
+  return wereCurrent && queries.every((query) => query.data);
 }
 
 /** Turns an endpoint into a function that always asks the server, and resolves to its reply. */

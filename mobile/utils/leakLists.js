@@ -30,6 +30,8 @@ export function groupByBuilding(leaks) {
   return [...groups.values()].flatMap((group) => [group, ...group.leaks]);
 }
 
+export const itemsOf = (pages = []) => pages.flatMap((page) => page.items);
+
 export const uniqueById = (records) => [...new Map(records.map((record) => [record.id, record])).values()];
 
 export const titleOf = (leak) => `Leak ${leak.number}, ${leak.building_name}`;
@@ -43,7 +45,7 @@ export const isLong = (pages) => pages?.length > KEPT_PAGES;
 export function withChanged(pages, changed, statuses) {
   const byId = new Map(changed.map((leak) => [leak.id, leak]));
   const newest = (leak) => (byId.get(leak.id)?.version > leak.version ? byId.get(leak.id) : leak);
-  const listed = new Set(pages.flatMap((page) => page.items.map((leak) => leak.id)));
+  const listed = new Set(itemsOf(pages).map((leak) => leak.id));
   const patched = pages.map((page) => ({ ...page, items: page.items.map(newest) }));
   patched.at(-1).items.push(...changed.filter(({ id }) => !listed.has(id)).filter(hasStatus(statuses)));
   return patched;

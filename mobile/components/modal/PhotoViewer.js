@@ -22,11 +22,7 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
   );
 
   return (
-    <Modal
-      aria-label="Photos"
-
-      onRequestClose={onClose}
-    >
+    <Modal aria-label="Photos" onRequestClose={onClose}>
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={[shared.row, styles.controls]}>
           {control('chevron-back', 'Previous photo', () => onShow(index - 1), index === 0)}
