@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { makeJpeg, REPAIR, signIn } from '../support/index.js';
+import { atOnce, makeJpeg, REPAIR, signIn } from '../support/index.js';
 import { alertTypes, DAY_MS, detail, idsOf, refusalOf, serve, timelineTypes } from './setup.js';
 
 const { server, newOrganization } = await serve();
@@ -10,7 +10,7 @@ const { staff, contractor, contractor2, owner, act } = org;
 const jpeg = await makeJpeg();
 
 test('of two contractors who acknowledge at once, one wins and the other is told who', async () => {
-  const leaks = await Promise.all(Array.from({ length: 10 }, () => org.report()));
+  const leaks = await atOnce(10, () => org.report());
   const race = async (leak) => {
     const racers = [contractor, contractor2];
     const replies = await Promise.all(

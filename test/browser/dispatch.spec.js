@@ -1,3 +1,4 @@
+import { atOnce } from '../support/wait.js';
 import { expect, test } from './support/fixtures.js';
 import {
   DESK,
@@ -21,7 +22,6 @@ const HOUR_MS = 3_600_000;
 const OPEN_TAB = /\/leaks\?.*status=reported/;
 const rows = (page) => button(page, /^Leak \d+ ·/);
 const numbered = (...numbers) => numbers.map((number) => new RegExp(`^Leak ${number}`));
-const times = (count, make) => Promise.all(Array.from({ length: count }, (unused, index) => make(index)));
 
 async function dispatched(org, crew_name, hoursFromNow) {
   const planned_arrival = new Date(Date.now() + hoursFromNow * HOUR_MS);
@@ -35,10 +35,10 @@ test('40 leaks in 12 buildings are dispatched, one crew a building, in at most 8
   org,
   open,
 }) => {
-  const buildings = await times(12, (index) =>
+  const buildings = await atOnce(12, (index) =>
     org.addBuilding(`Site ${index + 10}`, { contractor_company_id: org.company.id }),
   );
-  await times(40, (index) => org.report({ building_id: buildings[index % 12].id }, org.admin));
+  await atOnce(40, (index) => org.report({ building_id: buildings[index % 12].id }, org.admin));
   const dispatcher = await open(org.contractor);
   const taps = await countTaps(dispatcher);
 
@@ -91,7 +91,7 @@ test.describe(() => {
     org,
     open,
   }) => {
-    const leaks = await times(55, () => org.report());
+    const leaks = await atOnce(55, () => org.report());
     const pages = await Promise.all([open(org.contractor), open(org.contractor2)]);
     for (const page of pages) {
       await checkbox(page, 'Select all').click();
@@ -121,7 +121,7 @@ test('Select all ticks every page, also when tapped while the list is being fetc
   org,
   open,
 }) => {
-  await times(120, () => org.report());
+  await atOnce(120, () => org.report());
   const dispatcher = await open(org.contractor);
   await expect(rows(dispatcher).first()).toBeVisible();
   const isWhole = (element) => element.scrollWidth <= element.clientWidth;
@@ -137,7 +137,7 @@ test('a long list takes new, worse and acknowledged leaks without fetching its p
   org,
   open,
 }) => {
-  await times(120, () => org.report());
+  await atOnce(120, () => org.report());
   const last = await org.report();
   const dispatcher = await open(org.contractor);
   await checkbox(dispatcher, 'Select all').click();

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { LIMITS } from '../../domain/limits.js';
 import { refusalOf, serve, statusOf } from '../api/setup.js';
 import { doCoreJob } from '../support/coreJob.js';
-import { formOf, makeJpeg, signIn } from '../support/index.js';
+import { atOnce, formOf, makeJpeg, signIn } from '../support/index.js';
 import { beginPost, LINUX_ONLY } from './setup.js';
 
 const HEAP_MB = 160;
@@ -19,7 +19,6 @@ const { server, newOrganization, anonymous } = await serve({
 });
 const org = await newOrganization();
 const jpeg = await makeJpeg({ width: 64, height: 48 });
-const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 const JSON_TYPE = { 'content-type': 'application/json' };
 
 test('a huge body is refused before it has been sent', async () => {

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { readPages } from '../api/setup.js';
-import { eventually, makeJpeg } from '../support/index.js';
+import { atOnce, eventually, makeJpeg } from '../support/index.js';
 
 const PHONES = 6;
 const jpeg = await makeJpeg({ noisy: true });
@@ -42,7 +42,7 @@ export function startTraffic(t, org) {
     }
   }
 
-  const phones = Promise.all(Array.from({ length: PHONES }, phone));
+  const phones = atOnce(PHONES, phone);
   return {
     /** Each report confirmed so far, as `{ leak, photo? }`. */
     confirmed: () => structuredClone(confirmed),

@@ -6,4 +6,4 @@ export { buildOrganization } from './organization.js';
 export { createDatabase, queryPostgres, startPostgresCluster } from './postgres.js';
 export { startTestServer } from './server.js';
 export { mailFilesTo, startSmtpInbox } from './smtp.js';
-export { eventually } from './wait.js';
+export { atOnce, eventually } from './wait.js';

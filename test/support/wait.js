@@ -12,3 +12,6 @@ export async function eventually(look, { timeoutMs = 40_000 } = {}) {
     await sleep(50);
   }
 }
+
+/** Starts `count` calls together, each with its index, and gives their results. */
+export const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, index) => call(index)));

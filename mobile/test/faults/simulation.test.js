@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { atOnce } from '../../../test/support/wait';
 import { signUp } from '../../../test/support/accounts';
 import { serveTests } from '../support/backend';
 import { LINK_FAULTS } from './linkFaults';
@@ -15,7 +16,7 @@ let organizations;
 beforeAll(async () => {
   expiredToken = (await signUp(backend.url, 'early@example.com')).accessToken;
   await backend.restart({ CLOCK_AHEAD_MS: 0 });
-  organizations = await Promise.all(Array.from({ length: AT_ONCE }, backend.newOrganization));
+  organizations = await atOnce(AT_ONCE, backend.newOrganization);
 });
 
 /** Gives the schedules whose outcome is wrong, and how often each thing happened. */

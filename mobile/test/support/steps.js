@@ -1,5 +1,6 @@
 import { PASSWORD } from '../../../test/support/accounts';
 import { makeJpeg } from '../../../test/support/jpeg';
+import { atOnce } from '../../../test/support/wait';
 import { createPhone } from '../hardware/phone';
 import { openApp } from './app';
 
@@ -34,7 +35,7 @@ export function reopen(app) {
   return openApp(app.phone);
 }
 
-export const plainPhotos = (count) => Promise.all(Array.from({ length: count }, () => makeJpeg()));
+export const plainPhotos = (count) => atOnce(count, () => makeJpeg());
 
 export async function addPhotos(app, images, button = 'Photos: Gallery') {
   app.phone.pickImages = () => images;

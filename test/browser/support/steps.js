@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { PASSWORD } from '../../support/accounts.js';
 import { makeJpeg } from '../../support/jpeg.js';
+import { atOnce } from '../../support/wait.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
@@ -51,9 +52,7 @@ export async function signIn(page, email, password = PASSWORD) {
 
 /** `photos` is a number of plain JPEGs, or their bytes. */
 export async function addPhotos(page, photos, label = 'Photos') {
-  const buffers = Array.isArray(photos)
-    ? photos
-    : await Promise.all(Array.from({ length: photos }, () => makeJpeg()));
+  const buffers = Array.isArray(photos) ? photos : await atOnce(photos, () => makeJpeg());
   const chooser = page.waitForEvent('filechooser');
   await press(page, `${label}: Gallery`);
   await (

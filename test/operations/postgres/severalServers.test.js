@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { holdPoll, serve, statusOf } from '../../api/setup.js';
 import { emptyStorage } from '../../support/command.js';
 import { doCoreJob } from '../../support/coreJob.js';
-import { eventually, queryPostgres, startSmtpInbox } from '../../support/index.js';
+import { atOnce, eventually, queryPostgres, startSmtpInbox } from '../../support/index.js';
 import { inDatabase } from '../../support/stored.js';
 import { reachedAt } from '../setup.js';
 import { assertNothingLost, everyItem, startTraffic } from '../traffic.js';
@@ -89,7 +89,7 @@ test('of three servers, one sends each reminder and each mail', async (t) => {
   const smtp = await startSmtpInbox();
   t.after(smtp.stop);
   const { org, servers, via } = await serveThrice(t, { SMTP_URL: smtp.url, REMINDER_SECONDS: 1 });
-  const leaks = await Promise.all(Array.from({ length: 18 }, (_, index) => via[index % 3].report()));
+  const leaks = await atOnce(18, (index) => via[index % 3].report());
 
   await eventually(() => smtp.to(org.owner.email, /^Reminder/).length >= leaks.length);
   await eventually(
